@@ -1,11 +1,51 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {
+  assertReleaseSettings,
+  readAppSettings,
+} = require('./scripts/appSettings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = [
+  'server',
+  'dist',
+  'screenshots',
+  'test-results',
+  'coverage',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function buildDirectoryPattern(directory) {
+  const escapedSegments = path
+    .join(__dirname, directory)
+    .split(path.sep)
+    .map(segment => segment.replace(/\W/g, '\\$&'));
+  return new RegExp(`^${escapedSegments.join('[/\\\\]')}([/\\\\]|$)`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  // Metro's cache key does not cover the settings that Babel inlines.
+  cacheVersion: JSON.stringify([
+    readAppSettings(__dirname, 'development', process.env),
+    readAppSettings(__dirname, 'production', process.env),
+  ]),
+  resolver: {blockList: IGNORED_DIRECTORIES.map(buildDirectoryPattern)},
+  transformer: {
+    // Runs before every bundle, so Xcode, Gradle and `react-native bundle` share this check.
+    async getTransformOptions(entryPoints, options, getDependenciesOf) {
+      if (!options.dev) {
+        assertReleaseSettings(
+          readAppSettings(__dirname, 'production', process.env),
+        );
+      }
+      return defaultConfig.transformer.getTransformOptions(
+        entryPoints,
+        options,
+        getDependenciesOf,
+      );
+    },
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
