@@ -1,0 +1,48 @@
+import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {z} from 'zod';
+import {ApiError} from '../http/api-error.js';
+import {errorResponseSchema} from '../http/error-schemas.js';
+import type {RouteOptions} from '../http/route-options.js';
+import {idSchema} from './field-schemas.js';
+import {createResourceRepository} from './resource-repository.js';
+import {resourceSchema} from './resource-schemas.js';
+import {searchQuerySchema} from './search-schemas.js';
+
+export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
+  app,
+  {database},
+) => {
+  const repository = createResourceRepository(database);
+
+  app.get(
+    '/resources',
+    {
+      schema: {
+        operationId: 'searchResources',
+        summary: 'At most 500 active resources in bbox, nearest first',
+        querystring: searchQuerySchema,
+        response: {200: z.array(resourceSchema), default: errorResponseSchema},
+      },
+    },
+    request => repository.findResourcesNear(request.query, 5),
+  );
+
+  app.get(
+    '/resources/:id',
+    {
+      schema: {
+        operationId: 'getResource',
+        summary: 'One resource, even if it is closed',
+        params: z.object({id: idSchema}),
+        response: {200: resourceSchema, default: errorResponseSchema},
+      },
+    },
+    ({params: {id}}) => {
+      const stored = repository.findResource(id);
+      if (!stored) {
+        throw new ApiError(404, 'not_found', `No resource has id ${id}`);
+      }
+      return stored.resource;
+    },
+  );
+};
