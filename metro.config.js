@@ -1,9 +1,10 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {
-  assertReleaseSettings,
-  readAppSettings,
-} = require('./scripts/appSettings');
+  assertHttpsUrls,
+  BUNDLE_SETTING_NAMES,
+  readBuildSettings,
+} = require('./scripts/buildSettings');
 
 const IGNORED_DIRECTORIES = [
   'server',
@@ -21,23 +22,20 @@ function buildDirectoryPattern(directory) {
   return new RegExp(`^${escapedSegments.join('[/\\\\]')}([/\\\\]|$)`);
 }
 
+const debugSettings = readBuildSettings(BUNDLE_SETTING_NAMES, 'development');
+const releaseSettings = readBuildSettings(BUNDLE_SETTING_NAMES, 'production');
 const defaultConfig = getDefaultConfig(__dirname);
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
   // Metro's cache key does not cover the settings that Babel inlines.
-  cacheVersion: JSON.stringify([
-    readAppSettings(__dirname, 'development', process.env),
-    readAppSettings(__dirname, 'production', process.env),
-  ]),
+  cacheVersion: JSON.stringify([debugSettings, releaseSettings]),
   resolver: {blockList: IGNORED_DIRECTORIES.map(buildDirectoryPattern)},
   transformer: {
     // Runs before every bundle, so Xcode, Gradle and `react-native bundle` share this check.
     async getTransformOptions(entryPoints, options, getDependenciesOf) {
       if (!options.dev) {
-        assertReleaseSettings(
-          readAppSettings(__dirname, 'production', process.env),
-        );
+        assertHttpsUrls(releaseSettings);
       }
       return defaultConfig.transformer.getTransformOptions(
         entryPoints,

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FreeFoodFinder</string>
+    <string name="app_name">Free Food Finder</string>
 </resources>

@@ -3,38 +3,40 @@ const path = require('node:path');
 const {parseEnv} = require('node:util');
 
 /** The settings that Babel inlines into the phone app's bundle. */
-const APP_SETTING_NAMES = ['API_BASE_URL', 'WEBSITE_URL'];
+const BUNDLE_SETTING_NAMES = ['API_BASE_URL', 'WEBSITE_URL'];
 
 /**
- * Returns the values that react-native-dotenv inlines in `mode`: the last non-empty one among its files and `environment`.
+ * Resolves each name as react-native-dotenv does: to its last non-empty value among the files and `environment`.
  *
- * @param {string} projectDirectory
+ * @param {string[]} names
  * @param {'development' | 'production'} mode
- * @param {Record<string, string | undefined>} environment
  */
-function readAppSettings(projectDirectory, mode, environment) {
+function readBuildSettings(
+  names,
+  mode,
+  {directory = path.dirname(__dirname), environment = process.env} = {},
+) {
   const fileSettings = [
     '.env',
     `.env.${mode}`,
     '.env.local',
     `.env.${mode}.local`,
   ]
-    .map(fileName => path.join(projectDirectory, fileName))
+    .map(fileName => path.join(directory, fileName))
     .filter(filePath => fs.existsSync(filePath))
     .map(filePath => parseEnv(fs.readFileSync(filePath, 'utf8')));
   const sources = [...fileSettings, environment];
   return Object.fromEntries(
-    APP_SETTING_NAMES.map(name => [
+    names.map(name => [
       name,
-      sources.findLast(source => source[name])?.[name],
+      sources.findLast(source => source[name])?.[name] ?? '',
     ]),
   );
 }
 
-/** @param {Record<string, string | undefined>} settings */
-function assertReleaseSettings(settings) {
-  for (const name of APP_SETTING_NAMES) {
-    const value = settings[name] ?? '';
+/** @param {Record<string, string>} settings */
+function assertHttpsUrls(settings) {
+  for (const [name, value] of Object.entries(settings)) {
     if (!value.startsWith('https://') || !URL.canParse(value)) {
       throw new Error(
         `${name} ("${value}") must be an https:// URL in a release build. Set it in .env.production or in the environment.`,
@@ -43,4 +45,4 @@ function assertReleaseSettings(settings) {
   }
 }
 
-module.exports = {APP_SETTING_NAMES, assertReleaseSettings, readAppSettings};
+module.exports = {BUNDLE_SETTING_NAMES, assertHttpsUrls, readBuildSettings};
