@@ -1,3 +1,23 @@
+CREATE TABLE `address_ranges` (
+	`county_fips` text NOT NULL,
+	`zip` text NOT NULL,
+	`full_name` text NOT NULL,
+	`street_key` text NOT NULL,
+	`suffix` text NOT NULL,
+	`direction` text NOT NULL,
+	`min_number` integer NOT NULL,
+	`max_number` integer NOT NULL,
+	`parity` integer,
+	`path` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `address_ranges_street` ON `address_ranges` (`street_key`,`zip`,`min_number`,`max_number`);--> statement-breakpoint
+CREATE INDEX `address_ranges_county` ON `address_ranges` (`county_fips`);--> statement-breakpoint
+CREATE TABLE `moderators` (
+	`email` text PRIMARY KEY NOT NULL,
+	`password_hash` text
+);
+--> statement-breakpoint
 CREATE TABLE `resource_revisions` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`resource_id` text NOT NULL,
