@@ -37,7 +37,8 @@ CREATE TABLE `resource_search_keys` (
 	`lng` real NOT NULL,
 	`listed_until` integer NOT NULL,
 	`category_mask` integer NOT NULL,
-	`week_mask` integer NOT NULL,
+	`hours_mask` integer NOT NULL,
+	`time_zone` text NOT NULL,
 	`language_keys` text NOT NULL,
 	FOREIGN KEY (`row_id`) REFERENCES `resources`(`row_id`) ON UPDATE no action ON DELETE no action
 );
