@@ -5,7 +5,6 @@ import {drizzle, type BetterSQLite3Database} from 'drizzle-orm/better-sqlite3';
 import {migrate} from 'drizzle-orm/better-sqlite3/migrator';
 import {readMigrationFiles} from 'drizzle-orm/migrator';
 import {OperatorError} from '../operator-error.js';
-import {findStorageFault} from './storage-errors.js';
 
 export type Database = BetterSQLite3Database & {$client: Sqlite.Database};
 
@@ -70,11 +69,7 @@ export function openDatabase(path: string): Database {
     return database;
   } catch (error) {
     connection?.close();
-    if (!(error instanceof Error)) {
-      throw error;
-    }
-    const {message} = findStorageFault(error) ?? error;
-    throw new OperatorError(`Cannot open DATABASE_PATH (${path}): ${message}`);
+    throw OperatorError.wrap(`Cannot open DATABASE_PATH (${path})`, error);
   }
 }
 

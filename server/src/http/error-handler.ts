@@ -1,4 +1,11 @@
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import {findStorageFault} from '../database/storage-errors.js';
 import {ApiError} from './api-error.js';
 import type {ErrorCode} from './error-schemas.js';
@@ -10,6 +17,11 @@ const ERROR_CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
   404: 'not_found',
   413: 'payload_too_large',
   429: 'rate_limited',
+};
+
+const STATUS_BY_CONNECTION_ERROR: Partial<Record<string, number>> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
 };
 
 function toApiError(error: FastifyError | ApiError): ApiError {
@@ -51,4 +63,22 @@ export function handleError(
 
 export function handleNotFound(): never {
   throw new ApiError(404, 'not_found', 'No route matches the method and path');
+}
+
+/** Answers a request that Node's HTTP parser refused, which no route sees. */
+export function handleClientError(
+  {code}: ConnectionError,
+  socket: Socket,
+): void {
+  const statusCode = STATUS_BY_CONNECTION_ERROR[code] ?? 400;
+  const reason = `${STATUS_CODES[statusCode]}`;
+  const error = new ApiError(statusCode, 'invalid_request', reason);
+  const body = JSON.stringify(error.toResponse());
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${statusCode} ${reason}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }

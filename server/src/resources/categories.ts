@@ -1,6 +1,7 @@
 import {
   CATEGORIES,
   type Category,
+  type HoursInterval,
   type ResourceFields,
   type ResourceType,
 } from './resource-schemas.js';
@@ -29,5 +30,23 @@ export function deriveCategories({
       services.some(service =>
         SERVICES_BY_CATEGORY[category].includes(service),
       ),
+  );
+}
+
+/**
+ * Whether `interval` offers one of `categories`. `kids` describes who is
+ * served, so at a site for children every interval offers it.
+ */
+export function offersCategory(
+  {type, audience}: Pick<ResourceFields, 'type' | 'audience'>,
+  {service}: HoursInterval,
+  categories: Category[],
+): boolean {
+  const isForKids = type === TYPE_BY_CATEGORY.kids || audience === 'kids';
+  return categories.some(
+    category =>
+      service === undefined ||
+      SERVICES_BY_CATEGORY[category].includes(service) ||
+      (category === 'kids' && isForKids),
   );
 }

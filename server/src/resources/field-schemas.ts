@@ -1,7 +1,7 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import {z} from 'zod';
+import {STATE_CODES} from '../geocoding/states.js';
 import {describeIssue} from '../http/validation.js';
-import {isStateCode} from './time-zones.js';
 
 /** Maximum text lengths in characters, and maximum array lengths (`…Count`). */
 export const FIELD_LIMITS = {
@@ -83,7 +83,7 @@ export const addressSchema = z
       .trim()
       .toUpperCase()
       .refine(
-        text => text === '' || isStateCode(text),
+        text => text === '' || STATE_CODES.includes(text),
         describeIssue('invalid_state', 'Expected a two-letter US state code'),
       ),
     zip: z

@@ -62,3 +62,17 @@ export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
         {...bounds, west: -180},
       ];
 }
+
+/** The overlap, as bounds none of which crosses the antimeridian. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds[] {
+  return splitAtAntimeridian(first)
+    .flatMap(firstPart =>
+      splitAtAntimeridian(second).map(secondPart => ({
+        west: Math.max(firstPart.west, secondPart.west),
+        south: Math.max(firstPart.south, secondPart.south),
+        east: Math.min(firstPart.east, secondPart.east),
+        north: Math.min(firstPart.north, secondPart.north),
+      })),
+    )
+    .filter(({west, south, east, north}) => west <= east && south <= north);
+}

@@ -21,7 +21,7 @@ import type {
   ResourceFields,
 } from './resource-schemas.js';
 import {findEndDate} from './schedule.js';
-import {createSearchIndexWriter} from './search-index.js';
+import {POSITION_IN_BOUNDS, createSearchIndexWriter} from './search-index.js';
 
 export interface WriteContext {
   /** `name` is the moderator's e-mail address or the import's source name. */
@@ -93,8 +93,7 @@ export function createResourceRepository(database: Database) {
   const selectDocumentsInBounds = connection
     .prepare<Bounds, string>(
       `SELECT document FROM resource_positions CROSS JOIN resources USING (row_id)
-       WHERE max_lng >= @west AND min_lng <= @east
-         AND max_lat >= @south AND min_lat <= @north`,
+       WHERE ${POSITION_IN_BOUNDS}`,
     )
     .pluck();
 

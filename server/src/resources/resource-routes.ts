@@ -1,3 +1,4 @@
+import type {FastifyReply} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {ApiError} from '../http/api-error.js';
@@ -6,13 +7,22 @@ import type {RouteOptions} from '../http/route-options.js';
 import {idSchema} from './field-schemas.js';
 import {createResourceRepository} from './resource-repository.js';
 import {resourceSchema} from './resource-schemas.js';
+import {createResourceSearch} from './resource-search.js';
 import {searchQuerySchema} from './search-schemas.js';
+
+/** The documents are JSON already, and a Buffer bypasses the serializer. */
+function sendDocuments(reply: FastifyReply, documents: string[]): void {
+  reply
+    .type('application/json; charset=utf-8')
+    .send(Buffer.from(`[${documents.join(',')}]`));
+}
 
 export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
   app,
-  {database},
+  {database, getCurrentTime},
 ) => {
   const repository = createResourceRepository(database);
+  const searchResources = createResourceSearch(database);
 
   app.get(
     '/resources',
@@ -24,7 +34,17 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: z.array(resourceSchema), default: errorResponseSchema},
       },
     },
-    request => repository.findResourcesNear(request.query, 5),
+    ({query: {bbox, lat, lng, filters, referenceTime}}, reply) => {
+      const documents = searchResources({
+        bounds: bbox,
+        center: {lat, lng},
+        filters,
+        referenceTime: referenceTime
+          ? new Date(referenceTime)
+          : getCurrentTime(),
+      });
+      sendDocuments(reply, documents);
+    },
   );
 
   app.get(

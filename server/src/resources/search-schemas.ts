@@ -35,21 +35,23 @@ const bboxValuesSchema = z.tuple([
   latitudeParameterSchema,
 ]);
 
-const bboxSchema = parameterSchema.transform((text, context) => {
+export const boundsSchema = parameterSchema.transform((text, context) => {
   const values = bboxValuesSchema.safeParse(text.split(','));
   if (!values.success) {
     context.addIssue('Expected west,south,east,north in degrees');
     return z.NEVER;
   }
   const [west, south, east, north] = values.data;
-  const bounds = {west, south, east, north};
   if (south >= north) {
     context.addIssue(`south (${south}) must be less than north (${north})`);
-  } else if (getLongerSideKm(bounds) > MAX_BBOX_SIDE_KM) {
-    context.addIssue(`A side must not exceed ${MAX_BBOX_SIDE_KM} km`);
   }
-  return bounds;
+  return {west, south, east, north};
 });
+
+const bboxSchema = boundsSchema.refine(
+  bounds => getLongerSideKm(bounds) <= MAX_BBOX_SIDE_KM,
+  `A side must not exceed ${MAX_BBOX_SIDE_KM} km`,
+);
 
 const filtersSchema = parameterSchema.default('').transform((text, context) => {
   const filters: SearchFilters = {

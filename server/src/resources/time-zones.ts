@@ -22,10 +22,6 @@ const TIME_ZONE_BY_STATE = new Map(
   ),
 );
 
-export function isStateCode(text: string): boolean {
-  return TIME_ZONE_BY_STATE.has(text);
-}
-
 export function findTimeZone({lat, lng}: Coordinates, state: string): string {
   const [timeZone] = find(lat, lng);
   // An offshore point gets a nautical zone, which has no daylight saving time.

@@ -122,12 +122,16 @@ function updatePendingSuggestion(
     .run();
 }
 
-/** Idempotent on `installId` and `localId`; new content replaces the old. */
+/**
+ * Idempotent on `installId` and `localId`; new content replaces the old.
+ * `beforeInsert` runs only for a new suggestion, and refuses it by throwing.
+ */
 export function submitSuggestion(
   database: Database,
   request: SuggestionRequest,
   time: Date,
-): SuggestionReceipt {
+  beforeInsert?: () => void,
+): SuggestionReceipt & {isNew: boolean} {
   return runInTransaction(database, () => {
     const {installId, localId, resourceId} = request;
     if (resourceId !== undefined) {
@@ -140,14 +144,15 @@ export function submitSuggestion(
       .get();
     if (!row) {
       assertBelowDailyLimit(database, installId, time);
-      return insertSuggestion(database, request, time);
+      beforeInsert?.();
+      return {...insertSuggestion(database, request, time), isNew: true};
     }
     const content = getContent(request);
     if (!isSameJson(content, getContent(row))) {
       const version = row.version + 1;
       updatePendingSuggestion(database, row, {...content, version}, time);
     }
-    return {serverId: row.serverId, state: row.state};
+    return {serverId: row.serverId, state: row.state, isNew: false};
   });
 }
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {errorResponseSchema} from '../http/error-schemas.js';
 import type {RouteOptions} from '../http/route-options.js';
 import {idSchema} from '../resources/field-schemas.js';
+import {assertQuotaRemains, createAddressLimiter} from './address-limiter.js';
 import {
   listSuggestionStatuses,
   submitSuggestion,
@@ -19,6 +20,8 @@ export const suggestionRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
   app,
   {database, getCurrentTime},
 ) => {
+  const addressLimiter = await createAddressLimiter(app);
+
   app.post(
     '/suggestions',
     {
@@ -30,7 +33,19 @@ export const suggestionRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: suggestionReceiptSchema, default: errorResponseSchema},
       },
     },
-    ({body}) => submitSuggestion(database, body, getCurrentTime()),
+    async request => {
+      const quota = await addressLimiter(request, {increment: false});
+      const {isNew, ...receipt} = submitSuggestion(
+        database,
+        request.body,
+        getCurrentTime(),
+        () => assertQuotaRemains(quota),
+      );
+      if (isNew) {
+        await addressLimiter(request);
+      }
+      return receipt;
+    },
   );
 
   app.get(

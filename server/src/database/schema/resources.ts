@@ -44,7 +44,8 @@ export const resourceSearchKeys = sqliteTable('resource_search_keys', {
   /** Epoch milliseconds from which searches leave the resource out. */
   listedUntil: integer('listed_until').notNull(),
   categoryMask: integer('category_mask').notNull(),
-  weekMask: integer('week_mask').notNull(),
+  hoursMask: integer('hours_mask').notNull(),
+  timeZone: text('time_zone').notNull(),
   languageKeys: text('language_keys').notNull(),
 });
 
