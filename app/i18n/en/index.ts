@@ -1,0 +1,32 @@
+import {calendar} from './calendar';
+import {common} from './common';
+import {handout} from './handout';
+import {help} from './help';
+import {map} from './map';
+import {nearby} from './nearby';
+import {resource} from './resource';
+import {resourceForm} from './resourceForm';
+import {saved} from './saved';
+import {schedule} from './schedule';
+import {settings} from './settings';
+import {suggestions} from './suggestions';
+import {vocabulary} from './vocabulary';
+
+export const en = {
+  calendar,
+  common,
+  handout,
+  help,
+  map,
+  nearby,
+  resource,
+  resourceForm,
+  saved,
+  schedule,
+  settings,
+  suggestions,
+  vocabulary,
+};
+
+/** Every other language has this type, so the compiler reports a missing key. */
+export type Translations = typeof en;
