@@ -1,0 +1,6 @@
+export function isOneOf<Option>(
+  options: readonly Option[],
+  value: unknown,
+): value is Option {
+  return options.some(option => option === value);
+}
