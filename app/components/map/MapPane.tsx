@@ -1,0 +1,3 @@
+export function MapPane(_props: {focusedResourceId?: string}) {
+  return null;
+}

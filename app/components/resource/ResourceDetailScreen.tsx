@@ -1,0 +1,3 @@
+export function ResourceDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function EditDraftScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuggestionSync() {
+  return null;
+}
