@@ -1,9 +1,16 @@
-/**
- * @format
- */
-
-import { AppRegistry } from 'react-native';
+import {AppRegistry} from 'react-native';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import App from './App';
-import { name as appName } from './app.json';
+import {name as appName} from './app.json';
+import {nativeServices} from './native/nativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+function PhoneApp() {
+  // Preloading takes the keyboard focus at launch, when the search field may need it.
+  return (
+    <KeyboardProvider preload={false}>
+      <App services={nativeServices} />
+    </KeyboardProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

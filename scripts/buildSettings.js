@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const {parseEnv} = require('node:util');
+const dotenv = require('dotenv');
 
 /** The settings that Babel inlines into the phone app's bundle. */
 const BUNDLE_SETTING_NAMES = ['API_BASE_URL', 'WEBSITE_URL'];
@@ -24,7 +24,7 @@ function readBuildSettings(
   ]
     .map(fileName => path.join(directory, fileName))
     .filter(filePath => fs.existsSync(filePath))
-    .map(filePath => parseEnv(fs.readFileSync(filePath, 'utf8')));
+    .map(filePath => dotenv.parse(fs.readFileSync(filePath)));
   const sources = [...fileSettings, environment];
   return Object.fromEntries(
     names.map(name => [
