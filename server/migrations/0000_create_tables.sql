@@ -13,6 +13,18 @@ CREATE TABLE `address_ranges` (
 --> statement-breakpoint
 CREATE INDEX `address_ranges_street` ON `address_ranges` (`street_key`,`zip`,`min_number`,`max_number`);--> statement-breakpoint
 CREATE INDEX `address_ranges_county` ON `address_ranges` (`county_fips`);--> statement-breakpoint
+CREATE TABLE `imported_rows` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`resource_id` text NOT NULL,
+	`source_name` text NOT NULL,
+	`credited_name` text,
+	`external_id` text,
+	`is_listed` integer NOT NULL,
+	`fields` text NOT NULL,
+	FOREIGN KEY (`resource_id`) REFERENCES `resources`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `imported_rows_resource` ON `imported_rows` (`resource_id`);--> statement-breakpoint
 CREATE TABLE `moderators` (
 	`email` text PRIMARY KEY NOT NULL,
 	`password_hash` text
