@@ -49,19 +49,33 @@ export function createValidationError(fieldErrors: FieldError[]): ApiError {
   return new ApiError(400, 'invalid_request', summary, {fieldErrors});
 }
 
+function validateInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): {value: Output} | {error: ApiError} {
+  const result = schema.safeParse(input, {reportInput: true});
+  if (result.success) {
+    return {value: result.data};
+  }
+  const fieldErrors = result.error.issues.flatMap(toFieldErrors);
+  return {
+    error: createValidationError(fieldErrors.slice(0, MAX_FIELD_ERROR_COUNT)),
+  };
+}
+
 /** Returns the parsed `input`, or throws a 400 that names each bad field. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
 ): Output {
-  const result = schema.safeParse(input, {reportInput: true});
-  if (!result.success) {
-    const fieldErrors = result.error.issues.flatMap(toFieldErrors);
-    throw createValidationError(fieldErrors.slice(0, MAX_FIELD_ERROR_COUNT));
+  const result = validateInput(schema, input);
+  if ('error' in result) {
+    throw result.error;
   }
-  return result.data;
+  return result.value;
 }
 
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({schema}) =>
-  input => ({value: parseInput(schema, input)});
+  input =>
+    validateInput(schema, input);
