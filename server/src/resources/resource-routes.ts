@@ -10,11 +10,12 @@ import {resourceSchema} from './resource-schemas.js';
 import {createResourceSearch} from './resource-search.js';
 import {searchQuerySchema} from './search-schemas.js';
 
-/** The documents are JSON already, and a Buffer bypasses the serializer. */
-function sendDocuments(reply: FastifyReply, documents: string[]): void {
-  reply
-    .type('application/json; charset=utf-8')
-    .send(Buffer.from(`[${documents.join(',')}]`));
+/**
+ * Resources are validated when they are written, so they are sent as a Buffer,
+ * which bypasses the validating serializer.
+ */
+function sendJson(reply: FastifyReply, json: string): void {
+  reply.type('application/json; charset=utf-8').send(Buffer.from(json));
 }
 
 export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
@@ -43,7 +44,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
           ? new Date(referenceTime)
           : getCurrentTime(),
       });
-      sendDocuments(reply, documents);
+      sendJson(reply, `[${documents.join(',')}]`);
     },
   );
 
@@ -57,12 +58,12 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: resourceSchema, default: errorResponseSchema},
       },
     },
-    ({params: {id}}) => {
+    ({params: {id}}, reply) => {
       const stored = repository.findResource(id);
       if (!stored) {
         throw new ApiError(404, 'not_found', `No resource has id ${id}`);
       }
-      return stored.resource;
+      sendJson(reply, JSON.stringify(stored.resource));
     },
   );
 };

@@ -131,7 +131,7 @@ export function submitSuggestion(
   request: SuggestionRequest,
   time: Date,
   beforeInsert?: () => void,
-): SuggestionReceipt & {isNew: boolean} {
+): SuggestionReceipt {
   return runInTransaction(database, () => {
     const {installId, localId, resourceId} = request;
     if (resourceId !== undefined) {
@@ -145,14 +145,14 @@ export function submitSuggestion(
     if (!row) {
       assertBelowDailyLimit(database, installId, time);
       beforeInsert?.();
-      return {...insertSuggestion(database, request, time), isNew: true};
+      return insertSuggestion(database, request, time);
     }
     const content = getContent(request);
     if (!isSameJson(content, getContent(row))) {
       const version = row.version + 1;
       updatePendingSuggestion(database, row, {...content, version}, time);
     }
-    return {serverId: row.serverId, state: row.state, isNew: false};
+    return {serverId: row.serverId, state: row.state};
   });
 }
 

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {errorResponseSchema} from '../http/error-schemas.js';
 import type {RouteOptions} from '../http/route-options.js';
 import {idSchema} from '../resources/field-schemas.js';
-import {assertQuotaRemains, createAddressLimiter} from './address-limiter.js';
+import {createAddressLimiter} from './address-limiter.js';
 import {
   listSuggestionStatuses,
   submitSuggestion,
@@ -20,7 +20,7 @@ export const suggestionRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
   app,
   {database, getCurrentTime},
 ) => {
-  const addressLimiter = await createAddressLimiter(app);
+  const runWithAddressLimit = await createAddressLimiter(app);
 
   app.post(
     '/suggestions',
@@ -33,19 +33,10 @@ export const suggestionRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: suggestionReceiptSchema, default: errorResponseSchema},
       },
     },
-    async request => {
-      const quota = await addressLimiter(request, {increment: false});
-      const {isNew, ...receipt} = submitSuggestion(
-        database,
-        request.body,
-        getCurrentTime(),
-        () => assertQuotaRemains(quota),
-      );
-      if (isNew) {
-        await addressLimiter(request);
-      }
-      return receipt;
-    },
+    request =>
+      runWithAddressLimit(request, spendQuota =>
+        submitSuggestion(database, request.body, getCurrentTime(), spendQuota),
+      ),
   );
 
   app.get(
