@@ -1,4 +1,5 @@
 import {SearchProvider} from './app/components/map/SearchProvider';
+import {SnapshotSync} from './app/components/saved/SnapshotSync';
 import {SuggestionSync} from './app/components/suggestions/SuggestionSync';
 import {RootNavigation} from './app/navigation/RootNavigation';
 import {RootProvider} from './app/providers/RootProvider';
@@ -9,6 +10,7 @@ type Props = {services: DeviceServices};
 export default function App({services}: Props) {
   return (
     <RootProvider services={services}>
+      <SnapshotSync />
       <SuggestionSync />
       <SearchProvider>
         <RootNavigation />

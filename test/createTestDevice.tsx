@@ -33,7 +33,7 @@ function createObservable<Value>(initialValue: Value) {
   };
 }
 
-function TimeInput({value, onChange, accessibilityLabel}: TimeInputProps) {
+function PickerInput({value, onChange, accessibilityLabel}: TimeInputProps) {
   return (
     <TextInput
       aria-label={accessibilityLabel}
@@ -76,7 +76,8 @@ export function createTestDevice({
     websiteUrl: 'https://food.example',
     linkPrefixes: ['freefoodfinder://'],
     MapView: map.MapView,
-    TimeInput,
+    TimeInput: PickerInput,
+    DateInput: PickerInput,
     FormContainer,
     location: {
       checkPermission: jest.fn(async () => permission),

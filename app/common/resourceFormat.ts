@@ -41,3 +41,8 @@ export function formatEligibility(
     '. ',
   );
 }
+
+/** The host of `url`. Paths in real listings are too long to read. */
+export function formatWebsite(url: string): string {
+  return url.replace(/^https?:\/\/(?:www\.)?([^/?#]+).*$/i, '$1');
+}

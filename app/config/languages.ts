@@ -6,3 +6,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   es: 'Español',
 };
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map(language => ({
+  value: language,
+  label: LANGUAGE_NAMES[language],
+}));

@@ -2,7 +2,6 @@ import {resourceTypeColors} from './tokens';
 
 const lightColors = {
   brand: '#FF7F50',
-  onBrand: '#222222',
   accent: '#C23E16',
   onAccent: '#FFFFFF',
   accentSurface: '#FFF1EA',
@@ -66,7 +65,6 @@ export const darkTheme: Theme = {
   isDark: true,
   colors: {
     brand: '#FF7F50',
-    onBrand: '#222222',
     accent: '#FF9A73',
     onAccent: '#222222',
     accentSurface: '#3A241B',

@@ -11,12 +11,15 @@ import {capitalizeText, formatList, joinParts} from '../textFormat';
 
 /** The intervals of one weekday that repeat in the same way, or of one single date. */
 export type HoursRow = {
+  key: string;
   dayLabel: string;
   recurrenceLabel: string;
   intervals: HoursInterval[];
 };
 
 const LAST_WEEK = -1;
+/** A listing may close on every holiday for years ahead. */
+const MAX_LISTED_CLOSURES = 3;
 
 export function formatTimeRange(
   t: TFunction,
@@ -70,6 +73,7 @@ export function buildHoursRows(
     const recurrenceLabel = formatRecurrence(t, interval);
     const key = `${interval.date ?? interval.day} ${recurrenceLabel}`;
     rows.set(key, {
+      key,
       dayLabel,
       recurrenceLabel,
       intervals: [...(rows.get(key)?.intervals ?? []), interval],
@@ -133,10 +137,13 @@ export function formatHoursNotes(
   if (season) {
     notes.push(t('schedule.season', {dates: formatDateRange(t, season)}));
   }
-  const upcomingClosures = closures.filter(({endDate}) => endDate >= today);
+  const upcomingClosures = closures
+    .filter(({endDate}) => endDate >= today)
+    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))
+    .slice(0, MAX_LISTED_CLOSURES);
   if (upcomingClosures.length > 0) {
     notes.push(
-      t('schedule.closures', {
+      t('schedule.nextClosures', {
         dates: upcomingClosures
           .map(range => formatDateRange(t, range))
           .join('; '),

@@ -5,7 +5,7 @@ export const handout = {
   intro:
     'Pick up to {{limit}} sites. The handout never shows the address you searched.',
   language: 'Handout language',
-  selection: '{{selectedCount}} of {{limit}} picked',
+  selection: 'Picked: {{selectedCount}}',
   selectFirst: 'Pick the first {{limit}}',
   selectAll: 'Pick all',
   clear: 'Clear',

@@ -12,7 +12,7 @@ export const settings = {
   },
   about: 'About',
   yourData: 'Your data',
-  website: 'Also on the web',
+  website: 'Also on the web: {{host}}',
   version: 'Version {{version}}',
   clearData: {
     label: 'Clear all my data',
@@ -21,6 +21,7 @@ export const settings = {
       'This removes your saved sites, drafts and settings from this device. You won’t be able to withdraw suggestions you already sent.',
     confirm: 'Clear everything',
     done: 'Your data was cleared.',
+    failed: 'We couldn’t clear everything. Please try again.',
   },
   privacy: {
     title: 'Privacy',

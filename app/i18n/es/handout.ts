@@ -7,7 +7,7 @@ export const handout: Translations['handout'] = {
   intro:
     'Elige hasta {{limit}} sitios. La hoja nunca muestra la dirección que buscaste.',
   language: 'Idioma de la hoja',
-  selection: '{{selectedCount}} de {{limit}} elegidos',
+  selection: 'Elegidos: {{selectedCount}}',
   selectFirst: 'Elegir los primeros {{limit}}',
   selectAll: 'Elegir todos',
   clear: 'Borrar',

@@ -14,7 +14,7 @@ export const settings: Translations['settings'] = {
   },
   about: 'Acerca de',
   yourData: 'Tus datos',
-  website: 'También en la web',
+  website: 'También en la web: {{host}}',
   version: 'Versión {{version}}',
   clearData: {
     label: 'Borrar todos mis datos',
@@ -23,6 +23,7 @@ export const settings: Translations['settings'] = {
       'Se borrarán de este dispositivo tus sitios guardados, borradores y configuración. Ya no podrás retirar las sugerencias que enviaste.',
     confirm: 'Borrar todo',
     done: 'Tus datos se borraron.',
+    failed: 'No pudimos borrar todo. Intenta de nuevo.',
   },
   privacy: {
     title: 'Privacidad',

@@ -60,6 +60,9 @@ export type TimeInputProps = {
   hasError?: boolean;
 };
 
+/** `value` is `YYYY-MM-DD`. */
+export type DateInputProps = TimeInputProps;
+
 export type FormContainerProps = {
   children: ReactNode;
   /** Stays visible below the scrolling content, and above the keyboard. It includes the bottom safe-area inset. */
@@ -79,6 +82,8 @@ export type DeviceServices = {
   MapView: ComponentType<MapViewProps> | null;
   /** A field that shows a time and opens the platform's time picker. */
   TimeInput: ComponentType<TimeInputProps>;
+  /** A field that shows a date and opens the platform's date picker. */
+  DateInput: ComponentType<DateInputProps>;
   /** Scrolls the focused field clear of the keyboard. */
   FormContainer: ComponentType<FormContainerProps>;
   location: LocationService;
@@ -97,6 +102,8 @@ export type DeviceServices = {
   announceMessage(message: string): void;
   /** Registers a hardware back button handler, which returns true when it consumed the press. */
   subscribeToBackPress?: (handler: () => boolean) => Unsubscribe;
+  /** Until unsubscribed, a browser asks before the tab closes or reloads. */
+  confirmBeforeUnload?: () => Unsubscribe;
   /** Undefined where printing is not supported. */
   printHandout?: (handout: Handout) => Promise<void>;
   /** True where people may have no touch screen. Swipe actions then get visible buttons. */
