@@ -3,6 +3,7 @@ import {readConfig} from '../src/config.js';
 import {runWithDatabase} from '../src/database/run-with-database.js';
 import {reportFatalError} from '../src/operator-error.js';
 import {startServer} from '../src/start-server.js';
+import {seedModeration} from './seed-moderation.js';
 import {seedResources} from './seed-resources.js';
 
 process.env.DATABASE_PATH ||= join(
@@ -14,6 +15,7 @@ try {
   const config = readConfig(process.env);
   await runWithDatabase(async database => {
     seedResources(database, new Date());
+    await seedModeration(database);
   });
   await startServer(config);
 } catch (error) {

@@ -18,6 +18,7 @@ import {
 import {registerOpenApi} from './http/openapi.js';
 import {registerSecurityHeaders} from './http/security-headers.js';
 import {compileValidator} from './http/validation.js';
+import {moderationRoutes} from './moderation/moderation-routes.js';
 import {resourceRoutes} from './resources/resource-routes.js';
 import {suggestionRoutes} from './suggestions/suggestion-routes.js';
 import {websiteRoutes} from './website/website-routes.js';
@@ -81,6 +82,7 @@ export async function buildApp({
   await app.register(resourceRoutes, routeOptions);
   await app.register(geocodingRoutes, routeOptions);
   await app.register(suggestionRoutes, routeOptions);
+  await app.register(moderationRoutes, routeOptions);
   await app.register(basemapRoutes, {basemapPath});
   if (webRoot) {
     await app.register(websiteRoutes, {webRoot});
