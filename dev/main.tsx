@@ -1,0 +1,4 @@
+import {renderPage} from '../web/renderPage';
+import {PhonePreview} from './preview/PhonePreview';
+
+renderPage(<PhonePreview />);

@@ -1,0 +1,5 @@
+import App from '../App';
+import {createWebServices} from './createWebServices';
+import {renderPage} from './renderPage';
+
+renderPage(<App services={createWebServices()} />);

@@ -1,0 +1,4 @@
+import type {BasemapProps} from './MapFrame';
+export function WebBasemap({children}: BasemapProps) {
+  return children;
+}
