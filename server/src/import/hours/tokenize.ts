@@ -1,0 +1,84 @@
+import {FIELD_LIMITS} from '../../resources/field-schemas.js';
+import {DATE_RULES} from './date-tokens.js';
+import {DAY_RULES, expandCompactDays} from './day-tokens.js';
+import {HOLIDAY_RULES} from './holidays.js';
+import {TIME_RULES} from './time-tokens.js';
+import type {Token} from './tokens.js';
+import {assertReadable, UnreadableHoursError} from './unreadable-hours.js';
+import {WEEK_RULES} from './week-tokens.js';
+import {FILLER_RULE, PUNCTUATION_RULES, WORD_RULES} from './word-tokens.js';
+
+/** The whitelist. The first rule that matches wins, so phrases precede their words. */
+const TOKEN_RULES = [
+  ...PUNCTUATION_RULES,
+  ...WORD_RULES,
+  ...HOLIDAY_RULES,
+  ...DATE_RULES,
+  ...TIME_RULES,
+  ...WEEK_RULES,
+  ...DAY_RULES,
+  FILLER_RULE,
+];
+
+/** "Every second Tuesday" and "every 3rd week" may be intervals, not weeks of the month. */
+const INTERVAL_PATTERN =
+  /\b(?:every|each) (?:second(?![ ,]+(?:and|&|fourth))|(?:2nd|3rd|third|4th|fourth) (?:week|wk))/;
+const SPANISH_DAY_PATTERN = /\b(?:lun|mie|jue|vie|sab|dom)\b/;
+
+/** Lower case, with one spelling of dashes, quotes, spaces, "a.m." and "24/7". */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’‘`\u200b]/gu, '')
+    .replace(/[\p{Pd}−~]+/gu, '-')
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, space => (/[\r\n]/.test(space) ? '\n' : ' '))
+    .replace(/(?<![a-z])([ap])\. ?m\b\.?/g, '$1m')
+    .replace(/(?<=\d ?[ap]m)(?=[a-z])/g, ' ')
+    .replace(/(?<=\d ?[ap]m)\.(?= ?-| to )/g, '')
+    .replace(/ de la (manana|tarde|noche)/g, (_match, period) =>
+      period === 'manana' ? 'am' : 'pm',
+    )
+    .replace(/\b24 ?\/ ?7(?:\/365)?\b/g, 'daily 24 hours');
+}
+
+function matchRule(
+  text: string,
+  offset: number,
+): {tokens: Token[]; length: number} {
+  for (const {pattern, read} of TOKEN_RULES) {
+    pattern.lastIndex = offset;
+    const match = pattern.exec(text);
+    if (match) {
+      return {tokens: read(match), length: match[0].length};
+    }
+  }
+  throw new UnreadableHoursError(
+    `No rule matches "${text.slice(offset, offset + 20)}"`,
+  );
+}
+
+/** Throws `UnreadableHoursError` on the first word that no rule knows. */
+export function tokenize(rawText: string): Token[] {
+  assertReadable(
+    rawText.length <= FIELD_LIMITS.hoursNote,
+    `The text has ${rawText.length} characters`,
+  );
+  let text = expandCompactDays(normalizeText(rawText));
+  if (SPANISH_DAY_PATTERN.test(text)) {
+    text = text.replace(/\bmar\b/g, 'martes');
+  }
+  assertReadable(
+    text.includes('month') || !INTERVAL_PATTERN.test(text),
+    '"Every second" has two readings',
+  );
+
+  const tokens: Token[] = [];
+  for (let offset = 0; offset < text.length;) {
+    const match = matchRule(text, offset);
+    tokens.push(...match.tokens);
+    offset += match.length;
+  }
+  return tokens;
+}
