@@ -1,18 +1,27 @@
-import {Linking} from 'react-native';
+import {Dimensions, Linking} from 'react-native';
 import {act, render, screen, userEvent} from '@testing-library/react-native';
+// Saved loads this lazily. Transforming it inside a test could exceed the test's timeout.
+import 'react-native-gesture-handler/ReanimatedSwipeable';
 import App from '../App';
 import type {Resource} from '../app/common/resource';
 import {serializeRecord} from '../app/services/storage/recordFormat';
 import {createTestDevice} from './createTestDevice';
 import {TEST_TIME} from './factories';
 
+const PHONE_SIZE = {width: 390, height: 844};
+
 export function advanceTimers(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the whole app on stand-ins and fake timers. `path` opens it from a link, such as `site/r_1`. */
-export async function renderApp({path = '', ...deviceOptions} = {}) {
+export async function renderApp({
+  path = '',
+  windowSize = PHONE_SIZE,
+  ...deviceOptions
+} = {}) {
   jest.useFakeTimers();
+  Dimensions.set({window: {...windowSize, scale: 2, fontScale: 1}});
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path ? `freefoodfinder://${path}` : null);

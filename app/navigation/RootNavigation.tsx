@@ -1,6 +1,10 @@
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {joinParts} from '../common/textFormat';
 import {useDeviceServices} from '../services/device/useDeviceServices';
@@ -11,7 +15,8 @@ import {StackNavigator} from './StackNavigator';
 export function RootNavigation() {
   const {t} = useTranslation();
   const {isDark, colors} = useTheme();
-  const {linkPrefixes, hideSplashScreen} = useDeviceServices();
+  const {linkPrefixes, hideSplashScreen, focusScreen} = useDeviceServices();
+  const navigationRef = useNavigationContainerRef();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -29,14 +34,28 @@ export function RootNavigation() {
     [linkPrefixes],
   );
 
+  function focusCurrentScreen() {
+    const route = navigationRef.getCurrentRoute();
+    if (route) {
+      focusScreen?.(route.key);
+    }
+  }
+
+  function handleReady() {
+    hideSplashScreen?.();
+    focusCurrentScreen();
+  }
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{
         formatter: options => joinParts([options?.title, t('common.appName')]),
       }}
-      onReady={hideSplashScreen}>
+      onReady={handleReady}
+      onStateChange={focusCurrentScreen}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <StackNavigator />
     </NavigationContainer>

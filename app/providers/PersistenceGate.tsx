@@ -16,7 +16,7 @@ import {useAutoSave} from './useAutoSave';
 export function PersistenceGate({children}: PropsWithChildren) {
   const store = useAppStore();
   const language = useAppSelector(selectLanguage);
-  const {storage} = useDeviceServices();
+  const {storage, setDocumentLanguage} = useDeviceServices();
   const {i18n} = useTranslation();
   const {showBoundary} = useErrorBoundary();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -31,10 +31,11 @@ export function PersistenceGate({children}: PropsWithChildren) {
   }, [showBoundary, storage, store]);
 
   useLayoutEffect(() => {
+    setDocumentLanguage?.(language);
     if (i18n.language !== language) {
       i18n.changeLanguage(language);
     }
-  }, [i18n, language]);
+  }, [i18n, language, setDocumentLanguage]);
 
   useAutoSave(isLoaded);
 

@@ -11,6 +11,7 @@ import {schedule} from './schedule';
 import {settings} from './settings';
 import {suggestions} from './suggestions';
 import {vocabulary} from './vocabulary';
+import {website} from './website';
 
 export const en = {
   calendar,
@@ -26,6 +27,7 @@ export const en = {
   settings,
   suggestions,
   vocabulary,
+  website,
 };
 
 /** Every other language has this type, so the compiler reports a missing key. */

@@ -12,6 +12,7 @@ import {schedule} from './schedule';
 import {settings} from './settings';
 import {suggestions} from './suggestions';
 import {vocabulary} from './vocabulary';
+import {website} from './website';
 
 export const es: Translations = {
   calendar,
@@ -27,4 +28,5 @@ export const es: Translations = {
   settings,
   suggestions,
   vocabulary,
+  website,
 };

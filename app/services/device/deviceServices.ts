@@ -104,6 +104,10 @@ export type DeviceServices = {
   subscribeToBackPress?: (handler: () => boolean) => Unsubscribe;
   /** Until unsubscribed, a browser asks before the tab closes or reloads. */
   confirmBeforeUnload?: () => Unsubscribe;
+  /** Moves a browser's keyboard focus into the screen of `routeKey`. A phone does so by itself. */
+  focusScreen?: (routeKey: string) => void;
+  /** Tells a browser's screen reader which language to speak. */
+  setDocumentLanguage?: (language: string) => void;
   /** Undefined where printing is not supported. */
   printHandout?: (handout: Handout) => Promise<void>;
   /** True where people may have no touch screen. Swipe actions then get visible buttons. */

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Coordinates, Region} from '../../common/coordinates';
+import type {DistanceUnit} from '../../common/distance';
 import type {ResourceType} from '../../common/resource';
 
 export type MarkerAppearance =
@@ -30,6 +31,9 @@ export type MapViewProps = {
   isStatic?: boolean;
   /** Height in points that the app's own controls cover at the bottom edge. Zoom buttons stay above it. */
   bottomInset?: number;
+  /** A map with no streets draws distance rings around this point. */
+  searchCenter?: Coordinates;
+  distanceUnit?: DistanceUnit;
   onMarkerPress?: (markerId: string) => void;
   onCalloutPress?: (markerId: string) => void;
   /** A press on neither a marker nor the callout. */
