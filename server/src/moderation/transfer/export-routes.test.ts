@@ -1,0 +1,27 @@
+import {expect, it} from 'vitest';
+import {buildBackOffice} from '../../../test/back-office.js';
+
+it('downloads every listing as JSON, closed ones included', async () => {
+  const {addResource, sendRequest} = await buildBackOffice();
+  const resources = [addResource(), addResource({status: 'closed'})];
+
+  const response = await sendRequest('GET', '/export?format=json');
+
+  expect(response.headers['content-disposition']).toBe(
+    'attachment; filename="free-food-sites.json"',
+  );
+  expect(response.json()).toEqual(resources);
+});
+
+it.each([
+  ['csv', 'text/csv', 'Eastside Pantry'],
+  ['hsds', 'application/zip', 'services.csv'],
+])('downloads %s as %s', async (format, expectedType, expectedText) => {
+  const {addResource, sendRequest} = await buildBackOffice();
+  addResource();
+
+  const response = await sendRequest('GET', `/export?format=${format}`);
+
+  expect(response.headers['content-type']).toBe(expectedType);
+  expect(response.body).toContain(expectedText);
+});
