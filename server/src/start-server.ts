@@ -30,6 +30,8 @@ export async function startServer({
   }
   closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({signal, err}) => {
     app.log[err ? 'fatal' : 'info']({signal, err}, 'Server stopping');
+    // Otherwise a connection would stay open after its last reply.
+    app.server.keepAliveTimeout = 1;
     await app.close();
     database.$client.close();
   });
