@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import App from './App';

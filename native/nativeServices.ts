@@ -6,6 +6,7 @@ import {getLocales} from 'react-native-localize';
 import type {DeviceServices} from '../app/services/device/deviceServices';
 import {systemClock} from '../app/services/systemClock';
 import {NativeMapView} from './map/NativeMapView';
+import {NativeDateInput} from './NativeDateInput';
 import {NativeFormContainer} from './NativeFormContainer';
 import {nativeLinks} from './nativeLinks';
 import {createNativeLocation} from './nativeLocation';
@@ -23,6 +24,7 @@ export const nativeServices: DeviceServices = {
   linkPrefixes: ['freefoodfinder://'],
   MapView: NativeMapView,
   TimeInput: NativeTimeInput,
+  DateInput: NativeDateInput,
   FormContainer: NativeFormContainer,
   location: createNativeLocation(),
   storage: createNativeStorage(),

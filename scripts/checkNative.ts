@@ -88,6 +88,14 @@ function checkAutolinking(libraryNames: string[]) {
   );
 }
 
+/** Undefined for a library that has no spec or ships its generated code. */
+function getCodegenSpecName(libraryName: string): string | undefined {
+  const {codegenConfig} = JSON.parse(
+    readFileSync(getPackagePath(libraryName, 'package.json'), 'utf8'),
+  );
+  return codegenConfig?.includesGeneratedCode ? undefined : codegenConfig?.name;
+}
+
 function checkCodegen(
   libraryNames: string[],
   platform: Platform,
@@ -100,10 +108,8 @@ function checkCodegen(
     recursive: true,
     encoding: 'utf8',
   });
-  const specNames = libraryNames.flatMap<string>(
-    name =>
-      JSON.parse(readFileSync(getPackagePath(name, 'package.json'), 'utf8'))
-        .codegenConfig?.name ?? [],
+  const specNames = libraryNames.flatMap(
+    name => getCodegenSpecName(name) ?? [],
   );
   const missingNames = specNames.filter(
     name => !generatedPaths.some(generatedPath => generatedPath.includes(name)),
