@@ -1,0 +1,140 @@
+import {useState} from 'react';
+import {Keyboard, View, type LayoutChangeEvent} from 'react-native';
+import type {Resource} from '../../common/resource';
+import {
+  getExpansionSpanKm,
+  type ResourceGroup,
+} from '../../common/search/clustering';
+import {buildRegion, getRegionWithTopMargin} from '../../common/search/region';
+import {useAppSelector, useAppStore} from '../../redux/hooks';
+import {searchActions} from '../../redux/searchSlice';
+import {selectUnit} from '../../redux/settingsSlice';
+import {useDeviceServices} from '../../services/device/useDeviceServices';
+import {createStylesHook} from '../../styles/useTheme';
+import {useOpenResource} from '../resource/useOpenResource';
+import {SharedPositionSheet} from './SharedPositionSheet';
+import {useCallout} from './useCallout';
+import {useMarkers} from './useMarkers';
+import {useSearchResults} from './useSearchResults';
+
+type Props = {
+  /** Highlighted while no other resource is selected. */
+  focusedResource?: Resource;
+  /** Heights in points that the app's controls cover. */
+  topInset: number;
+  bottomInset: number;
+};
+
+/** Points that a callout needs above the center of its marker. */
+const CALLOUT_CLEARANCE = 150;
+const MAX_TOP_MARGIN_FRACTION = 0.75;
+
+export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
+  const styles = useStyles();
+  const {MapView} = useDeviceServices();
+  const {dispatch, getState} = useAppStore();
+  const openResource = useOpenResource();
+  const {resources, openingNext, withUnknownHours} = useSearchResults();
+  const cameraRegion = useAppSelector(state => state.search.cameraRegion);
+  const searchCenter = useAppSelector(state => state.search.search?.center);
+  const distanceUnit = useAppSelector(selectUnit);
+  const selectedId = useAppSelector(
+    state => state.search.selection?.resourceId,
+  );
+  const activeResource =
+    [...resources, ...openingNext, ...withUnknownHours].find(
+      ({id}) => id === selectedId,
+    ) ?? focusedResource;
+  const {markers, groups, activeMarkerId} = useMarkers(
+    resources,
+    activeResource,
+  );
+  const callout = useCallout(activeResource, activeMarkerId);
+  const [sharedGroup, setSharedGroup] = useState<ResourceGroup>();
+
+  function reportSize({
+    nativeEvent: {
+      layout: {width, height},
+    },
+  }: LayoutChangeEvent) {
+    // A browser lays out a hidden screen at size 0.
+    if (width > 0 && height > 0) {
+      dispatch(searchActions.mapResized({width, height}));
+    }
+  }
+
+  function expandGroup(group: ResourceGroup) {
+    const {visibleRegion, mapSize} = getState().search;
+    const spanKm = getExpansionSpanKm(group, visibleRegion);
+    dispatch(searchActions.cameraMoved(buildRegion(group, spanKm, mapSize)));
+  }
+
+  function showCallout(resource: Resource) {
+    dispatch(
+      searchActions.selectionChanged({resourceId: resource.id, source: 'map'}),
+    );
+    const {visibleRegion, mapSize} = getState().search;
+    const region =
+      mapSize &&
+      getRegionWithTopMargin(
+        visibleRegion,
+        resource,
+        Math.min(
+          (topInset + CALLOUT_CLEARANCE) / mapSize.height,
+          MAX_TOP_MARGIN_FRACTION,
+        ),
+      );
+    if (region) {
+      dispatch(searchActions.cameraMoved(region));
+    }
+  }
+
+  function handleMarkerPress(markerId: string) {
+    Keyboard.dismiss();
+    const group = groups.find(({id}) => id === markerId);
+    if (group?.isExpandable) {
+      expandGroup(group);
+    } else if (group?.resources.length === 1) {
+      showCallout(group.resources[0]);
+    } else {
+      setSharedGroup(group);
+    }
+  }
+
+  function handleMapPress() {
+    Keyboard.dismiss();
+    dispatch(searchActions.selectionChanged(undefined));
+  }
+
+  return (
+    <View onLayout={reportSize} style={styles.container}>
+      {MapView && (
+        <MapView
+          region={cameraRegion}
+          markers={markers}
+          highlightedMarkerId={activeMarkerId}
+          callout={callout}
+          bottomInset={bottomInset}
+          searchCenter={searchCenter}
+          distanceUnit={distanceUnit}
+          onMarkerPress={handleMarkerPress}
+          onCalloutPress={() => activeResource && openResource(activeResource)}
+          onMapPress={handleMapPress}
+          onRegionChange={region =>
+            dispatch(searchActions.visibleRegionChanged(region))
+          }
+        />
+      )}
+      {sharedGroup && (
+        <SharedPositionSheet
+          resources={sharedGroup.resources}
+          onClose={() => setSharedGroup(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({basemap}) => ({
+  container: {flex: 1, backgroundColor: basemap.land},
+}));

@@ -1,0 +1,71 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {formatDistance, getDistanceKm} from '../../common/distance';
+import {isListingStale} from '../../common/listingAge';
+import type {Resource} from '../../common/resource';
+import {
+  describeStatus,
+  type StatusDescription,
+} from '../../common/schedule/statusFormat';
+import {joinParts} from '../../common/textFormat';
+import {useAppSelector} from '../../redux/hooks';
+import {selectFilters} from '../../redux/searchSelectors';
+import {selectSearchCenter} from '../../redux/searchSlice';
+import {selectUnit} from '../../redux/settingsSlice';
+import type {MapCallout} from '../../services/device/mapView';
+import {useCurrentTime} from '../../services/useCurrentTime';
+import {CalloutBubble} from './CalloutBubble';
+
+function formatStatus(
+  t: TFunction,
+  {tone, label, detail}: StatusDescription,
+): string {
+  return tone === 'success'
+    ? t('map.calloutOpen', {detail})
+    : joinParts([label, detail]);
+}
+
+export function useCallout(
+  resource: Resource | undefined,
+  markerId: string | undefined,
+): MapCallout | undefined {
+  const {t} = useTranslation();
+  const timeMs = useCurrentTime();
+  const filters = useAppSelector(selectFilters);
+  const center = useAppSelector(selectSearchCenter);
+  const unit = useAppSelector(selectUnit);
+  if (!resource || !markerId) {
+    return undefined;
+  }
+
+  const {name, audience, phone} = resource;
+  const status = describeStatus(t, resource, timeMs, filters);
+  const statusText = formatStatus(t, status);
+  const distanceText =
+    center && formatDistance(getDistanceKm(center, resource), unit);
+  const staleHint = isListingStale(resource, timeMs)
+    ? t(phone ? 'resource.callFirst' : 'resource.oldListing')
+    : undefined;
+  return {
+    markerId,
+    accessibilityLabel: joinParts(
+      [
+        name,
+        distanceText,
+        statusText,
+        staleHint,
+        audience && t(`vocabulary.audiences.${audience}`),
+      ],
+      ', ',
+    ),
+    content: (
+      <CalloutBubble
+        resource={resource}
+        distanceText={distanceText}
+        statusText={statusText}
+        statusTone={status.tone}
+        staleHint={staleHint}
+      />
+    ),
+  };
+}

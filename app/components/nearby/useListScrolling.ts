@@ -1,0 +1,65 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import type {FlatList} from 'react-native';
+import {useDebouncedCallback} from 'use-debounce';
+import {useAppSelector} from '../../redux/hooks';
+import {selectFilters} from '../../redux/searchSelectors';
+import {useIsMotionReduced} from '../../ui/useIsMotionReduced';
+import type {ListItem} from './listItems';
+
+/** Time for the list to measure the rows that an estimated scroll brought into view. */
+const SCROLL_RETRY_DELAY_MS = 80;
+
+/** Props that scroll a list to its top for each new search, and to the row of a pressed marker. */
+export function useListScrolling(items: ListItem[], isBesideMap: boolean) {
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const isMotionReduced = useIsMotionReduced();
+  const searchId = useAppSelector(state => state.search.search?.id);
+  const filters = useAppSelector(selectFilters);
+  const mapSelection = useAppSelector(({search: {selection}}) =>
+    isBesideMap && selection?.source === 'map' ? selection : undefined,
+  );
+
+  function scrollToSelection() {
+    const index = items.findIndex(
+      ({resource}) => resource.id === mapSelection?.resourceId,
+    );
+    if (index >= 0) {
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
+    }
+  }
+  const handleSelectionChange = useEffectEvent(scrollToSelection);
+  const retryScroll = useDebouncedCallback(
+    scrollToSelection,
+    SCROLL_RETRY_DELAY_MS,
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filters, searchId]);
+
+  useEffect(() => {
+    handleSelectionChange();
+  }, [mapSelection]);
+
+  return {
+    ref: listRef,
+    // Rows differ in height, so the offset of one that was never rendered is unknown.
+    onScrollToIndexFailed({
+      index,
+      averageItemLength,
+    }: {
+      index: number;
+      averageItemLength: number;
+    }) {
+      listRef.current?.scrollToOffset({
+        offset: index * averageItemLength,
+        animated: false,
+      });
+      retryScroll();
+    },
+  };
+}
