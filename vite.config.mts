@@ -9,12 +9,25 @@ import {reactNativeWeb} from './web/vite/reactNativeWeb.mts';
 const API_PATH_PATTERN =
   '^/(resources|geocode|suggestions|basemap|health|admin/api)(/[^.]*(\\.mvt)?)?(\\?|$)';
 
-export default defineConfig({
-  plugins: [
+export const DEV_PAGE_PATHS = [
+  'index.html',
+  'admin/index.html',
+  'dev/index.html',
+  'dev/screen.html',
+];
+
+export function createSourcePlugins(sourceDirectories: string[]) {
+  return [
     reactNativeWeb(),
     react(),
-    iconFont(['admin', 'app', 'web']),
+    iconFont(sourceDirectories),
     backOfficeFallback(),
+  ];
+}
+
+export default defineConfig({
+  plugins: [
+    createSourcePlugins(['admin', 'app', 'web']),
     progressiveWebApp(),
     compression({algorithms: ['gzip', 'brotliCompress']}),
   ],
@@ -31,7 +44,7 @@ export default defineConfig({
       ignored: ['**/{android,dist,ios,screenshots,server}/**'],
     },
   },
-  optimizeDeps: {entries: ['index.html', 'admin/index.html', 'dev/*.html']},
+  optimizeDeps: {entries: DEV_PAGE_PATHS},
   build: {
     assetsInlineLimit: 0,
     // In kB. MapLibre is one module of this size.

@@ -3,6 +3,7 @@ import {systemClock} from '../app/services/systemClock';
 import {createAnnouncer} from './createAnnouncer';
 import {WebMapView} from './map/WebMapView';
 import {WebDateInput, WebTimeInput} from './PickerInput';
+import {createScreenFocusHandler} from './screenFocus';
 import {WebFormContainer} from './WebFormContainer';
 import {webLinks} from './webLinks';
 import {createWebLocation} from './webLocation';
@@ -43,6 +44,10 @@ export function createWebServices(): DeviceServices {
       await printHandout(handout);
     },
     confirmBeforeUnload,
+    focusScreen: createScreenFocusHandler(),
+    setDocumentLanguage(language) {
+      document.documentElement.lang = language;
+    },
     reloadApp: () => window.location.reload(),
   };
 }

@@ -7,8 +7,8 @@ import type {MapCamera} from './mapCamera';
 import {useMapPosition} from './useMapPosition';
 import {clampValue, projectCoordinates, type Viewport} from './viewport';
 
-/** Pixels at the top edge where the search field and the filters may cover a bubble. */
-const TOP_CLEARANCE = 170;
+/** Pixels from the center of the marker to the bubble, as in map.css. */
+const MARKER_CLEARANCE = 34;
 
 type Props = {
   callout: MapCallout;
@@ -43,7 +43,7 @@ export function CalloutButton({
       bubble.style.left = `${Math.round(left - x)}px`;
       anchorRef.current?.toggleAttribute(
         'data-below',
-        y - height < TOP_CLEARANCE && y < viewport.height / 2,
+        y < height + MARKER_CLEARANCE,
       );
     }
   });

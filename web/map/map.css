@@ -14,6 +14,14 @@
   touch-action: none;
 }
 
+.maplibregl-interactive canvas {
+  cursor: grab;
+
+  &:active {
+    cursor: grabbing;
+  }
+}
+
 .map-marker,
 .map-callout {
   position: absolute;
@@ -89,14 +97,15 @@
 
 .map-attribution {
   position: absolute;
-  left: 0;
+  inset: auto auto 0 0;
   padding: 0 6px;
-  border-top-right-radius: 6px;
   font-size: 11px;
   line-height: 16px;
+  text-decoration: none;
+  outline-offset: 0;
 
-  a {
-    color: inherit;
-    outline-offset: 0;
+  /* A card overlaps the bottom edge of a static map. */
+  .map[inert] & {
+    inset: 0 0 auto auto;
   }
 }

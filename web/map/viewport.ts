@@ -1,5 +1,10 @@
-import type {Coordinates, Region} from '../../app/common/coordinates';
+import type {
+  BoundingBox,
+  Coordinates,
+  Region,
+} from '../../app/common/coordinates';
 import {convertToRadians} from '../../app/common/distance';
+import {wrapLongitude, type Size} from '../../app/common/search/region';
 
 /** Width of the world in pixels at zoom 0, as in MapLibre. */
 const TILE_SIZE = 512;
@@ -10,7 +15,6 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
 
 export type Point = {x: number; y: number};
-export type Size = {width: number; height: number};
 export type CameraPosition = Coordinates & {zoom: number};
 export type Viewport = CameraPosition & Size;
 
@@ -20,10 +24,6 @@ export function clampValue(value: number, min: number, max: number): number {
 
 export function clampZoom(zoom: number): number {
   return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);
-}
-
-export function wrapLongitude(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
 }
 
 /** Distance south of the equator, as a fraction of the world's width. */
@@ -95,9 +95,19 @@ export function fitRegion(
   return {lat, lng, zoom: clampZoom(Math.log2(worldSize / TILE_SIZE))};
 }
 
+export function getVisibleBounds(viewport: Viewport): BoundingBox {
+  const northwest = unprojectPoint(viewport, {x: 0, y: 0});
+  const southeast = unprojectPoint(viewport, {
+    x: viewport.width,
+    y: viewport.height,
+  });
+  return viewport.width < getWorldSize(viewport.zoom)
+    ? [northwest.lng, southeast.lat, southeast.lng, northwest.lat]
+    : [-180, southeast.lat, 180, northwest.lat];
+}
+
 export function getVisibleRegion(viewport: Viewport): Region {
-  const north = unprojectPoint(viewport, {x: 0, y: 0}).lat;
-  const south = unprojectPoint(viewport, {x: 0, y: viewport.height}).lat;
+  const [, south, , north] = getVisibleBounds(viewport);
   return {
     lat: viewport.lat,
     lng: wrapLongitude(viewport.lng),

@@ -17,7 +17,7 @@ const worklets: Plugin = {
   transform: {
     filter: {
       id: {include: /\.(js|tsx?)$/},
-      code: /['"](worklet|react-native-reanimated)['"]/,
+      code: /from ['"]react-native-reanimated['"]/,
     },
     async handler(source, filename) {
       const result = await transformAsync(source, {
