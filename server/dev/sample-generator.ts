@@ -49,12 +49,16 @@ function buildContact(name: string): Partial<ResourceFields> {
   };
 }
 
+export function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
 function addRandomOffset(degrees: number): number {
   const offset = faker.number.float({
     min: -MAX_OFFSET_DEGREES,
     max: MAX_OFFSET_DEGREES,
   });
-  return Number((degrees + offset).toFixed(5));
+  return roundDegrees(degrees + offset);
 }
 
 /**

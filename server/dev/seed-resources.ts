@@ -4,10 +4,18 @@ import {
 } from '../src/database/open-database.js';
 import {getLocalities, type Locality} from '../src/geocoding/localities.js';
 import {findZipCodesOfCity} from '../src/geocoding/zip-codes.js';
-import {getDistanceKm} from '../src/resources/geometry.js';
+import {
+  getBoundsAround,
+  getDistanceKm,
+  type Coordinates,
+} from '../src/resources/geometry.js';
 import {createResourceRepository} from '../src/resources/resource-repository.js';
 import type {ResourceFields} from '../src/resources/resource-schemas.js';
-import {SAMPLE_SOURCE_NAME, createSampleGenerator} from './sample-generator.js';
+import {
+  SAMPLE_SOURCE_NAME,
+  createSampleGenerator,
+  roundDegrees,
+} from './sample-generator.js';
 
 const MIN_POPULATION = 200_000;
 const DEFAULT_RESOURCE_COUNT = 24;
@@ -20,7 +28,9 @@ const RESOURCE_COUNT_BY_CITY: Partial<Record<string, number>> = {
   'Cupertino, CA': DEFAULT_RESOURCE_COUNT,
   'Mountain View, CA': DEFAULT_RESOURCE_COUNT,
 };
-const DOWNTOWN_RADIUS_KM = 1.5;
+const NEAREST_ZIP_CODE_COUNT = 40;
+const SPIRAL_RESOURCE_COUNT = 40;
+const GOLDEN_ANGLE_RADIANS = 2.4;
 
 function getResourceCount({name, state, population}: Locality): number {
   return (
@@ -29,7 +39,17 @@ function getResourceCount({name, state, population}: Locality): number {
   );
 }
 
-/** Two thirds lie downtown, where the first view of a city shows them. */
+/** Spreads pins without overlap: about 20 in the first view, the rest beyond. */
+function getSpiralPosition(center: Coordinates, index: number): Coordinates {
+  const radiusKm = 0.35 * Math.sqrt(index) + 0.0025 * index ** 2;
+  const {north, east} = getBoundsAround(center, radiusKm);
+  const angle = index * GOLDEN_ANGLE_RADIANS;
+  return {
+    lat: roundDegrees(center.lat + (north - center.lat) * Math.cos(angle)),
+    lng: roundDegrees(center.lng + (east - center.lng) * Math.sin(angle)),
+  };
+}
+
 function generateCityResources(
   city: Locality,
   generateResource: ReturnType<typeof createSampleGenerator>,
@@ -40,20 +60,17 @@ function generateCityResources(
   if (zipCodes.length === 0) {
     return [];
   }
-  const downtownZipCodes = [
-    {...zipCodes[0], lat: city.lat, lng: city.lng},
-    ...zipCodes.filter(
-      zipCode => getDistanceKm(city, zipCode) < DOWNTOWN_RADIUS_KM,
-    ),
-  ];
+  const nearestZipCodes = zipCodes.slice(0, NEAREST_ZIP_CODE_COUNT);
   const [first, second, ...others] = Array.from(
     {length: getResourceCount(city)},
-    (_, index) =>
-      generateResource(index % 3 === 2 ? zipCodes : downtownZipCodes),
+    (_, index) => ({
+      ...generateResource(nearestZipCodes),
+      ...(index < SPIRAL_RESOURCE_COUNT && getSpiralPosition(city, index)),
+    }),
   );
   // Two programs share one building.
-  const {address, lat, lng} = first;
-  return [first, {...second, address, lat, lng}, ...others];
+  const {address, lat, lng} = second;
+  return [{...first, address, lat, lng}, second, ...others];
 }
 
 /** Inserts the sample resources, or moves their dates forward to `today`. */
