@@ -22,14 +22,11 @@ function findDistrict(name: string, city: Locality): Locality | undefined {
     : undefined;
 }
 
-/** The most precise match for `text`: a street address, a ZIP code, a city or a state. */
-export function geocodeText(
+function findResult(
   database: Database,
   text: string,
 ): GeocodeResult | undefined {
-  const {address, locality} = matchAddress(
-    text.replace(LEADING_FILLER_PATTERN, ''),
-  );
+  const {address, locality} = matchAddress(text);
   const typedZipCode = findZipCode(address.zip);
   // A city and a state that agree outweigh a ZIP code of another state.
   const zipCode =
@@ -59,4 +56,15 @@ export function geocodeText(
   return address.line1 || address.city
     ? undefined
     : findStateResult(address.state);
+}
+
+/** The most precise match for `text`: a street address, a ZIP code, a city or a state. */
+export function geocodeText(
+  database: Database,
+  text: string,
+): GeocodeResult | undefined {
+  const result = findResult(database, text);
+  return result || !LEADING_FILLER_PATTERN.test(text)
+    ? result
+    : findResult(database, text.replace(LEADING_FILLER_PATTERN, ''));
 }

@@ -18,6 +18,14 @@ const WINDOWS: Partial<Record<Label, OpeningWindow>> = {
   evening: [15, 24],
 };
 const DAY_PART_LABELS: Label[] = ['morning', 'afternoon', 'evening'];
+export const SINGLE_MEAL_LABELS: Label[] = [
+  'breakfast',
+  'lunch',
+  'dinner',
+  'snacks',
+];
+/** "Lunch 11:00am-11:30pm" is a slip. */
+const MAX_MEAL_MINUTES = 9 * HOUR;
 const EARLIEST_OPEN = 4 * HOUR;
 const LATEST_INFERRED_CLOSE = 22 * HOUR;
 const EARLIEST_OVERNIGHT_OPEN = 16 * HOUR;
@@ -119,5 +127,11 @@ export function resolveClockRange(
       `A time range does not fit "${label}"`,
     );
   }
+  assertReadable(
+    !label ||
+      !SINGLE_MEAL_LABELS.includes(label) ||
+      range.close - range.open <= MAX_MEAL_MINUTES,
+    `A time range is too long for "${label}"`,
+  );
   return isService ? {...range, service: label} : range;
 }

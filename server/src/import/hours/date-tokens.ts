@@ -22,7 +22,7 @@ const MONTH_SOURCES = [
   'february|feb|febrero',
   'march|mar|marzo',
   'april|apr|abril',
-  'may(?! (?!and |to |thr|until |only|[a-z]+days?\\b)[a-z])|mayo',
+  `may(?! (?!and |to |thr|until |only|${DAY_SOURCE})[a-z])|mayo`,
   'june|jun|junio',
   'july|jul|julio',
   'august|aug|agosto',

@@ -1,9 +1,13 @@
+import {MINUTES_PER_DAY} from './clock-range.js';
+import {ALL_DAYS} from './day-tokens.js';
 import {isKind, type Token, type TokenOf} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
 
 type DaysToken = TokenOf<'days'>;
 
-const DAYS_PER_WEEK = 7;
+function isDaily({days}: DaysToken): boolean {
+  return days.length === ALL_DAYS.length;
+}
 
 export function restrictToWeeks(
   {days}: Pick<DaysToken, 'days'>,
@@ -67,11 +71,8 @@ function mergeTrailingWeeks(tokens: Token[]): Token[] {
 
 function joinDays(first: DaysToken, second: DaysToken): DaysToken {
   // In "daily, Mon-Fri" the named days say what "daily" means.
-  if (
-    first.days.length === DAYS_PER_WEEK ||
-    second.days.length === DAYS_PER_WEEK
-  ) {
-    return first.days.length < second.days.length ? first : second;
+  if (isDaily(first) || isDaily(second)) {
+    return isDaily(first) ? second : first;
   }
   const isRepeated = first.days.some(earlier =>
     second.days.some(
@@ -105,4 +106,42 @@ function mergeDayLists(tokens: Token[]): Token[] {
 /** Reduces each phrase that selects days to one `days` token. */
 export function mergeDayPhrases(tokens: Token[]): Token[] {
   return mergeDayLists(mergeTrailingWeeks(mergeLeadingWeeks(tokens)));
+}
+
+/** Of two mentions of the same days, the one that says less. */
+function findRedundantDays(
+  first: DaysToken,
+  second: DaysToken,
+): DaysToken | undefined {
+  const addsWeeks =
+    first.days.length === second.days.length &&
+    first.days.every(
+      ({day, weeksOfMonth}, index) =>
+        !weeksOfMonth &&
+        second.days[index].weeksOfMonth &&
+        second.days[index].day === day,
+    );
+  return addsWeeks ? first : [first, second].find(isDaily);
+}
+
+/**
+ * Leaves one `days` token in a text of one rule that names its days twice, as in
+ * "Daily 11-1, Mon-Fri" and "Sat 9-11 (3rd Sat)", or not at all, as in "Open 24 hours".
+ */
+export function simplifyDays(tokens: Token[]): Token[] {
+  const parts = tokens.filter(token => isKind(token, 'days', 'times'));
+  const [first, last] = [parts.at(0), parts.at(-1)];
+  if (
+    parts.length === 1 &&
+    isKind(first, 'times') &&
+    first.range.close - first.range.open === MINUTES_PER_DAY
+  ) {
+    return [{kind: 'days', days: ALL_DAYS.map(day => ({day}))}, ...tokens];
+  }
+  const dayCount = parts.filter(({kind}) => kind === 'days').length;
+  if (dayCount !== 2 || !isKind(first, 'days') || !isKind(last, 'days')) {
+    return tokens;
+  }
+  const redundantDays = findRedundantDays(first, last);
+  return tokens.filter(token => token !== redundantDays);
 }

@@ -2,7 +2,7 @@ import {buildListSource, expandRanges, splitList} from './lists.js';
 import {createTokenRule, type Token, type TokenRule} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
 
-const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
+export const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
 const [SUNDAY, , TUESDAY, , THURSDAY, , SATURDAY] = ALL_DAYS;
 
 /** Indexed by day. "We" before a word is the pronoun, unless the word continues a list. */

@@ -45,8 +45,8 @@ function addGroup(
   group: Selector[],
   isStandalone: boolean,
 ): void {
-  if (group.every(token => isKind(token, 'dates', 'holiday'))) {
-    extraction.closures.push(...group);
+  if (group.length === 1 && isKind(group[0], 'dates', 'holiday')) {
+    extraction.closures.push(group[0]);
     return;
   }
   const days = group.find(token => token.kind === 'days')?.days;

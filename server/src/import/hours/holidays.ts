@@ -28,8 +28,9 @@ export const HOLIDAY_RULES: TokenRule[] = [
   ...Object.entries(HOLIDAY_SOURCES).map(([name, source]) =>
     createTokenRule(source, () => [{kind: 'holiday', name}]),
   ),
+  // "Closed for the holidays" is an unknown stretch of December.
   createTokenRule(
-    '(?:all )?(?:(?:federal|public|major|national|legal|bank) )?holidays|ph|(?:dias )?(?:festivos|feriados)',
+    '(?:all )?(?:(?:federal|public|major|national|legal|bank) )?(?<!the )holidays|ph|(?:dias )?(?:festivos|feriados)',
     () => [{kind: 'holiday'}],
   ),
 ];

@@ -15,8 +15,9 @@ interface OsmRule extends OpeningRule {
 const OSM_WORD_PATTERN =
   /^(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|SH|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|off|open|closed)$/;
 const OSM_TIME_RANGE_PATTERN = /\d\d:\d\d ?- ?\d\d:\d\d/g;
-/** Clock times that remain, or times before days, are signs of typed text. */
-const TYPED_TEXT_PATTERN = /\d:\d|(?:^|;) ?T ?[A-Z]|[A-Z][a-z] \d\d?-\d/;
+/** Signs of typed text, once each time range is a "T": "9:00", "Mo:", times before days, "Mo 9-5". */
+const TYPED_TEXT_PATTERN =
+  /\d:\d|\b[A-Z][a-z]:|(?:^|;) ?T ?[A-Z]|[A-Z][a-z] \d\d?-\d/;
 
 /** Whether `text` keeps to the vocabulary of OpenStreetMap's `opening_hours`. */
 export function isOsmSyntax(text: string): boolean {

@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {DateRange} from '../../resources/resource-schemas.js';
 import {WEEKDAY_NAMES} from '../weekdays.js';
+import {readDaysAndTimes} from './days-and-times.js';
 import {applyFrequency, isWeekly, spellWeekNumbers} from './frequency.js';
 import {
   buildIntervals,
@@ -10,7 +11,6 @@ import {
 } from './parse-hours.js';
 import type {Schedule} from './rules.js';
 import {applyNotes, hasScheduleRestriction} from './schedule-notes.js';
-import {tokenize} from './tokenize.js';
 import {assertReadable, tryReading} from './unreadable-hours.js';
 
 /** Every text has passed through `cleanCell`. */
@@ -65,36 +65,6 @@ function combineSchedules(schedules: Schedule[]): Schedule {
     season: schedules[0].season,
     hasRemark: schedules.some(({hasRemark}) => hasRemark),
   };
-}
-
-/** Reads `times` on `days`. Times may name their own days, as in "2nd Monday 6-7pm". */
-function readDaysAndTimes(days: string, times: string): Schedule {
-  if (!days) {
-    return readSchedule(times);
-  }
-  const timeTokens = tokenize(times);
-  if (!timeTokens.some(({kind}) => kind === 'days')) {
-    // "Mon, Wed" with "9-11, 1-3" may be one range for each day.
-    const rangeCount = timeTokens.filter(
-      ({kind}) => kind === 'clockRange',
-    ).length;
-    assertReadable(
-      rangeCount < 2 || !/[,;&/\n]| and /.test(days),
-      'Ranges may pair with days',
-    );
-    return readSchedule(`${days.replace(/[;|\n]/g, ',')}: ${times}`);
-  }
-  const schedule = readSchedule(times);
-  const listedDays = readSchedule(`${days} 24 hours`).slots;
-  const getDayKeys = (slots: Schedule['slots']) =>
-    new Set(slots.map(({day}) => day));
-  assertReadable(
-    listedDays.every(
-      ({weeksOfMonth, months, date}) => !weeksOfMonth && !months && !date,
-    ) && isDeepStrictEqual(getDayKeys(listedDays), getDayKeys(schedule.slots)),
-    'The days cell and the times cell disagree',
-  );
-  return schedule;
 }
 
 function describeWeekdays(
@@ -152,7 +122,7 @@ function haveSameHours(first: Schedule, second?: Schedule): boolean {
 }
 
 function readRestrictingNotes({notes = ''}: HoursCells): string {
-  return hasScheduleRestriction(notes) ? notes : '';
+  return notes && hasScheduleRestriction(notes) ? notes : '';
 }
 
 function listFrequencies({frequency, weeks}: HoursCells): string[] {

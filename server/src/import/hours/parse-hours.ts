@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {FIELD_LIMITS} from '../../resources/field-schemas.js';
 import type {
   DateRange,
@@ -28,9 +29,8 @@ export function readSchedule(text: string): Schedule {
 }
 
 function formatTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  const hour = String(Math.floor(minutes / 60)).padStart(2, '0');
+  return `${hour}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
 function buildInterval({
@@ -53,18 +53,27 @@ function buildInterval({
   };
 }
 
+function compareSlots(first: Slot, second: Slot): number {
+  return (
+    first.day - second.day ||
+    first.open - second.open ||
+    first.close - second.close
+  );
+}
+
+function isSameSlot(first: Slot, second: Slot): boolean {
+  return compareSlots(first, second) === 0 && isDeepStrictEqual(first, second);
+}
+
 /** In order of day and opening time, without duplicates. */
 export function buildIntervals(slots: Slot[]): HoursInterval[] {
-  const intervals = slots
-    .toSorted(
-      (first, second) => first.day - second.day || first.open - second.open,
+  return slots
+    .toSorted(compareSlots)
+    .filter(
+      (slot, index, sorted) =>
+        index === 0 || !isSameSlot(slot, sorted[index - 1]),
     )
     .map(buildInterval);
-  return [
-    ...new Map(
-      intervals.map(interval => [JSON.stringify(interval), interval]),
-    ).values(),
-  ];
 }
 
 function buildKnownHours(

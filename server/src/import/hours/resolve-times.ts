@@ -1,14 +1,8 @@
-import {resolveClockRange} from './clock-range.js';
+import {resolveClockRange, SINGLE_MEAL_LABELS} from './clock-range.js';
 import {isKind, type Label, type Token} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
 
-const MEAL_LABELS: (Label | undefined)[] = [
-  'breakfast',
-  'lunch',
-  'dinner',
-  'snacks',
-  'meals',
-];
+const MEAL_LABELS: (Label | undefined)[] = [...SINGLE_MEAL_LABELS, 'meals'];
 
 /** "Breakfast and lunch" is meals; "pantry and soup kitchen" is no single service. */
 function combineLabels(first?: Label, second?: Label): Label | undefined {

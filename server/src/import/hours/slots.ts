@@ -6,7 +6,17 @@ import {assertReadable} from './unreadable-hours.js';
 import {LAST_WEEK, NUMBERED_WEEKS} from './week-tokens.js';
 
 export function expandRule({days, times, months}: OpeningRule): Slot[] {
-  return days.flatMap(day => times.map(range => ({...day, ...range, months})));
+  return days.flatMap(({day, weeksOfMonth, date}) =>
+    times.map(({open, close, service}) => ({
+      day,
+      weeksOfMonth,
+      date,
+      open,
+      close,
+      service,
+      months,
+    })),
+  );
 }
 
 /** The last occurrence of a weekday is its 4th or its 5th. */

@@ -3,7 +3,7 @@ import {DATE_RULES} from './date-tokens.js';
 import {DAY_RULES, expandCompactDays} from './day-tokens.js';
 import {HOLIDAY_RULES} from './holidays.js';
 import {TIME_RULES} from './time-tokens.js';
-import type {Token} from './tokens.js';
+import {isKind, type Token} from './tokens.js';
 import {assertReadable, UnreadableHoursError} from './unreadable-hours.js';
 import {WEEK_RULES} from './week-tokens.js';
 import {FILLER_RULE, PUNCTUATION_RULES, WORD_RULES} from './word-tokens.js';
@@ -77,6 +77,10 @@ export function tokenize(rawText: string): Token[] {
   const tokens: Token[] = [];
   for (let offset = 0; offset < text.length;) {
     const match = matchRule(text, offset);
+    assertReadable(
+      !isKind(tokens.at(-1), 'weeks') || !isKind(match.tokens[0], 'remark'),
+      'An ordinal is part of a name, as in "First Church"',
+    );
     tokens.push(...match.tokens);
     offset += match.length;
   }

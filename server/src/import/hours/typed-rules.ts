@@ -1,5 +1,5 @@
 import {readSingleDates} from './calendar.js';
-import {restrictToWeeks} from './day-phrases.js';
+import {simplifyDays} from './day-phrases.js';
 import type {OpeningRule} from './rules.js';
 import {isKind, type Token, type TokenOf} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
@@ -16,6 +16,8 @@ export interface Qualifier {
   clauseIndex: number;
   /** The number of complete rules before the token. */
   ruleCount: number;
+  /** True when the token precedes all days and times. */
+  isHeading: boolean;
 }
 
 export interface TypedRules {
@@ -62,7 +64,7 @@ function convertSingleDates(tokens: Token[]): Token[] {
  * "9-5 Mon, 1-3 Tue", so the kind of token that it starts with starts each rule.
  */
 export function pairDaysWithTimes(input: Token[]): TypedRules {
-  const tokens = convertSingleDates(input);
+  const tokens = simplifyDays(convertSingleDates(input));
   const leadingKind = tokens.find(token =>
     isKind(token, 'days', 'times'),
   )?.kind;
@@ -86,6 +88,11 @@ export function pairDaysWithTimes(input: Token[]): TypedRules {
         'A rule spans two clauses',
       );
       if (token.kind === 'times') {
+        // The "2-4" of "Tuesday 2-4 9-11am" is not a time.
+        assertReadable(
+          token.range.open >= (rule.times.at(-1)?.close ?? 0),
+          'Time ranges are out of order',
+        );
         rule.times.push(token.range);
       } else {
         assertReadable(rule.days.length === 0, 'Days have no times');
@@ -93,7 +100,7 @@ export function pairDaysWithTimes(input: Token[]): TypedRules {
       }
     } else if (!isKind(token, 'comma', 'bracket')) {
       const ruleCount = rules.length - (rule && !isComplete(rule) ? 1 : 0);
-      qualifiers.push({token, clauseIndex, ruleCount});
+      qualifiers.push({token, clauseIndex, ruleCount, isHeading: !rule});
     }
   }
   assertReadable(
@@ -101,61 +108,4 @@ export function pairDaysWithTimes(input: Token[]): TypedRules {
     'Days or times are missing',
   );
   return {rules, qualifiers};
-}
-
-function isMonthly({days}: TypedRule): boolean {
-  return days.every(({weeksOfMonth, date}) => weeksOfMonth ?? date);
-}
-
-/** The weeks of "Friday 10-12 (1st and 3rd only)". */
-function applyTrailingWeeks(
-  rules: TypedRule[],
-  {clauseIndex, ruleCount}: Qualifier,
-  weeks: number[],
-): void {
-  const rule = rules[ruleCount - 1];
-  assertReadable(
-    rule?.days.length === 1 &&
-      rule.times.length === 1 &&
-      (rules.length === 1 || rule.clauseIndex === clauseIndex),
-    'Weeks have no single day and time range',
-  );
-  rule.days = restrictToWeeks(rule, weeks).days;
-}
-
-/** Refuses any text in which a monthly rule could pass for a weekly one. */
-export function applyWeekQualifiers({rules, qualifiers}: TypedRules): void {
-  const weekQualifiers = qualifiers.filter(({token}) =>
-    isKind(token, 'weeks', 'monthly'),
-  );
-  for (const qualifier of weekQualifiers) {
-    if (qualifier.token.kind === 'weeks') {
-      applyTrailingWeeks(rules, qualifier, qualifier.token.weeks);
-    }
-  }
-  const ruleClauses = new Set(rules.map(({clauseIndex}) => clauseIndex));
-  const weeklyClauses = new Set(
-    rules.filter(rule => !isMonthly(rule)).map(({clauseIndex}) => clauseIndex),
-  );
-  for (const {clauseIndex} of weekQualifiers) {
-    assertReadable(
-      ruleClauses.has(clauseIndex)
-        ? !weeklyClauses.has(clauseIndex)
-        : weeklyClauses.size === 0,
-      'A monthly rule has no weeks',
-    );
-  }
-  rules.forEach((rule, index) => {
-    // The Thursday of "1st & 3rd Tue 9-11 and Thu 1-3".
-    const previous = rules[index - 1];
-    const mayInheritWeeks =
-      previous?.clauseIndex === rule.clauseIndex && isMonthly(previous);
-    assertReadable(
-      !mayInheritWeeks ||
-        isMonthly(rule) ||
-        rule.isRecurring ||
-        rule.days.length > 2,
-      'Weeks apply to one rule or to the next as well',
-    );
-  });
 }

@@ -11,13 +11,13 @@ import {
 } from './slots.js';
 import {isKind, type Token} from './tokens.js';
 import {
-  applyWeekQualifiers,
   pairDaysWithTimes,
   type Qualifier,
   type TypedRule,
   type TypedRules,
 } from './typed-rules.js';
 import {assertReadable} from './unreadable-hours.js';
+import {applyWeekQualifiers} from './week-qualifiers.js';
 
 /** A period covers every rule from the head of their clause, or from a clause of its own at either end. */
 function coversAllRules(

@@ -58,10 +58,12 @@ function readWeekNumbers(text: string): Token[] {
 }
 
 export const WEEK_RULES: TokenRule[] = [
+  // The monthly token keeps "2nd week: Tuesday" from reading as a plain "2nd Tuesday".
   createTokenRule(
-    `(${WEEKS_SOURCE})(?: (?:weeks?|wks?|semanas?))?`,
-    ([, list]) => readOrdinals(list),
+    `(${WEEKS_SOURCE})(?: (?:weeks?|wks?|semanas?|only)|:)`,
+    ([, list]) => [...readOrdinals(list), {kind: 'monthly'}],
   ),
+  createTokenRule(WEEKS_SOURCE, ([list]) => readOrdinals(list)),
   // OpenStreetMap's "[1,3]", "[1-3]" and "[-1]".
   createTokenRule(
     String.raw`\[((?:-1|[1-5](?:-[1-5])?)(?:, ?(?:-1|[1-5](?:-[1-5])?))*)\]`,

@@ -44,7 +44,7 @@ const REMARK_SOURCE = [
   'food bank|food|free|fresh|hot|community|distributions?|served|serving|serves?|service|program',
   'site|location|available|offered|provided|produce|bread|market|mobile|curbside|outdoors?|indoors?',
   'please|bring|your|own|a|an|reusable|bags?|sack|box|boxes|carts?|valid|photo|id|identification|required|welcome',
-  'enter(?: through)?|entrance|use|with|side|back|rear|front|main|doors?|basement|parking lot|church|hall|gym',
+  'enter(?: through)?|(?:side|back|rear|front|main) (?:doors?|entrance)|use|with|basement|parking lot|church|hall|gym',
   'comida|alimentos|gratis|gratuita|traiga(?: sus?)?|propias?|bolsas?|identificacion|por favor',
 ].join('|');
 
