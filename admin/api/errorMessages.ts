@@ -1,0 +1,30 @@
+import {getErrorResponse} from '../../app/services/api/apiErrors';
+import type {ErrorResponse} from '../../app/services/api/apiTypes';
+
+type ErrorCode = ErrorResponse['code'];
+
+const MESSAGES: Partial<Record<ErrorCode, string>> = {
+  invalid_credentials: 'The e-mail address or the password is wrong.',
+  rate_limited: 'Too many failed logins. Wait 15 minutes, then try again.',
+  unauthorized: 'Your login had ended. Try again.',
+  not_found: 'It does not exist. Check the link.',
+  already_withdrawn: 'The sender withdrew this suggestion meanwhile.',
+  already_reviewed: 'This suggestion was decided meanwhile.',
+  suggestion_changed: 'The sender replaced this suggestion meanwhile.',
+  resource_changed: 'The listing changed while you had it open.',
+  payload_too_large: 'The file is too large for the server.',
+  database_busy:
+    'An import is writing to the directory. Try again in a moment.',
+  internal_error: 'The server ran into a problem. Try again.',
+};
+
+export function getErrorCode(error: unknown): ErrorCode | undefined {
+  return getErrorResponse(error)?.data.code;
+}
+
+export function describeError(error: unknown): string {
+  const reply = getErrorResponse(error)?.data;
+  return reply?.code
+    ? (MESSAGES[reply.code] ?? reply.message)
+    : 'The server did not answer. Check your connection and try again.';
+}

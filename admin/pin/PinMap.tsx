@@ -1,0 +1,76 @@
+import {useRef, useState, type ComponentType} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Coordinates, Region} from '../../app/common/coordinates';
+import type {ResourceType} from '../../app/common/resource';
+import type {MapViewProps} from '../../app/services/device/mapView';
+import {radii} from '../../app/styles/tokens';
+import {MarkerView} from '../../app/ui/MarkerView';
+import {formatCoordinates} from './coordinateText';
+
+type Props = {
+  MapView: ComponentType<MapViewProps>;
+  pin: Coordinates;
+  resourceType: ResourceType;
+  onMove: (coordinateText: string) => void;
+};
+
+/** About 450 m. */
+const SPAN_DEGREES = 0.004;
+
+function buildRegion({lat, lng}: Coordinates): Region {
+  return {lat, lng, latDelta: SPAN_DEGREES, lngDelta: SPAN_DEGREES};
+}
+
+/** A map that pans under a fixed pin at its center. */
+export function PinMap({MapView, pin, resourceType, onMove}: Props) {
+  const pinText = formatCoordinates(pin);
+  const [camera, setCamera] = useState({
+    region: buildRegion(pin),
+    centerText: pinText,
+  });
+  // The map also reports the moves that `region` causes. Only the moderator's own may move the pin.
+  const touchedRegionRef = useRef<Region>(null);
+  if (pinText !== camera.centerText) {
+    setCamera({region: buildRegion(pin), centerText: pinText});
+  }
+
+  function recordInput() {
+    touchedRegionRef.current = camera.region;
+  }
+
+  function handleRegionChange(region: Region) {
+    if (touchedRegionRef.current === camera.region) {
+      const centerText = formatCoordinates(region);
+      setCamera({...camera, centerText});
+      onMove(centerText);
+    }
+  }
+
+  return (
+    <div
+      onPointerDownCapture={recordInput}
+      onKeyDownCapture={recordInput}
+      // The wheel scrolls the page: zooming about the pointer would move the pin.
+      onWheelCapture={event => event.stopPropagation()}>
+      <View style={styles.map}>
+        <MapView
+          region={camera.region}
+          markers={[]}
+          onRegionChange={handleRegionChange}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.pinLayer]}>
+          <MarkerView marker={{kind: 'resource', resourceType}} />
+        </View>
+      </View>
+    </div>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {height: 240, overflow: 'hidden', borderRadius: radii.input},
+  pinLayer: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

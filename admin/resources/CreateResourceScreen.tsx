@@ -1,0 +1,6 @@
+import {adminApi} from '../api/adminApi';
+import {ResourceEditor} from './ResourceEditor';
+
+export function CreateResourceScreen() {
+  return <ResourceEditor saveEdit={adminApi.createResource} />;
+}
