@@ -9,7 +9,7 @@ export function Tag({label}: Props) {
   const styles = useStyles();
   return (
     <View style={styles.tag}>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
     </View>

@@ -146,7 +146,7 @@ describe('content', () => {
       {audience: 'seniors', eligibility: 'Age 60 and up'},
       'Seniors only. Age 60 and up',
     ],
-    [{services: ['produce', 'Pet food']}, 'Fruits and vegetables, Pet food'],
+    [{services: ['produce', 'Pet food']}, 'Fresh produce, Pet food'],
     [{source: {name: 'Valley Food Bank'}}, 'Source: Valley Food Bank'],
   ])('shows %j as "%s"', async (overrides, expectedText) => {
     await renderResourceDetail(overrides);

@@ -137,20 +137,27 @@ export function formatHoursNotes(
   if (season) {
     notes.push(t('schedule.season', {dates: formatDateRange(t, season)}));
   }
-  const upcomingClosures = closures
-    .filter(({endDate}) => endDate >= today)
-    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))
-    .slice(0, MAX_LISTED_CLOSURES);
+  const upcomingClosures = closures.filter(({endDate}) => endDate >= today);
   if (upcomingClosures.length > 0) {
-    notes.push(
-      t('schedule.nextClosures', {
-        dates: upcomingClosures
-          .map(range => formatDateRange(t, range))
-          .join('; '),
-      }),
-    );
+    notes.push(formatClosures(t, upcomingClosures));
   }
   return notes;
+}
+
+function formatClosures(t: TFunction, closures: readonly DateRange[]): string {
+  const ranges = [...closures]
+    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))
+    .slice(0, MAX_LISTED_CLOSURES)
+    .map(range => formatDateRange(t, range));
+  return t('schedule.closures', {
+    dates: joinParts(
+      [
+        ...ranges,
+        closures.length > ranges.length && t('schedule.laterClosures'),
+      ],
+      '; ',
+    ),
+  });
 }
 
 function getSortKey({date, day, open}: HoursInterval): string {

@@ -20,9 +20,11 @@ const getConverter = memoizeByKey((timeZone: string) => {
       const parts = Object.fromEntries(
         formatter.formatToParts(timeMs).map(part => [part.type, part.value]),
       );
+      // Hermes on Android reports the first hour of the day as 24.
+      const hour = parts.hour === '24' ? '00' : parts.hour;
       const localTime = {
         date: `${parts.year}-${parts.month}-${parts.day}`,
-        time: `${parts.hour}:${parts.minute}`,
+        time: `${hour}:${parts.minute}`,
       };
       lastResult = {timeMs, localTime};
     }

@@ -35,10 +35,10 @@ export function ActionTile({
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  // Four equal tiles fit on a line. A longer label widens its tile, and the line wraps.
+  // Four tiles fit on a line at 320 pt. With large text, the line wraps.
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
+    minWidth: '17%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

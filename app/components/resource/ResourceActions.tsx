@@ -48,7 +48,7 @@ export function ResourceActions({resource}: Props) {
   return (
     <View style={styles.actions}>
       <ActionTile
-        isPrimary
+        isPrimary={resource.status === 'active'}
         icon="navigate"
         label={t('resource.directions')}
         onPress={() => openDirections(resource)}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {Resource} from '../../common/resource';
 import {
@@ -24,8 +25,25 @@ type Props = {
   leading?: ReactNode;
 };
 
-const MAX_SERVICE_TAGS = 2;
-const MAX_TAGS = 3;
+/** About one line. */
+const MAX_TAGS = 2;
+
+/** The first service and the first language besides English come first, then other services. */
+function listTags(
+  t: TFunction,
+  {services, languages, audience}: Resource,
+): string[] {
+  const [firstService, ...otherServices] = services.map(service =>
+    formatService(t, service),
+  );
+  const language = languages.find(tag => getPrimaryLanguage(tag) !== 'en');
+  const labels = [
+    firstService,
+    language && formatLanguage(t, language),
+    ...otherServices,
+  ].flatMap(label => label ?? []);
+  return [...new Set(labels)].slice(0, audience ? MAX_TAGS - 1 : MAX_TAGS);
+}
 
 /** The content of a resource's row, wherever resources are listed. */
 export function ResourceSummary({
@@ -35,17 +53,8 @@ export function ResourceSummary({
 }: Props) {
   const {t} = useTranslation();
   const distanceText = useDistanceText(resource);
-  const {name, type, address, audience, services, languages} = resource;
-  const serviceTags = services
-    .slice(0, MAX_SERVICE_TAGS)
-    .map(service => formatService(t, service));
-  const languageTags = languages
-    .filter(tag => getPrimaryLanguage(tag) !== 'en')
-    .map(tag => formatLanguage(t, tag));
-  const tags = [...new Set([...serviceTags, ...languageTags])].slice(
-    0,
-    MAX_TAGS,
-  );
+  const {name, type, address, audience} = resource;
+  const tags = listTags(t, resource);
 
   return (
     <View style={styles.row}>

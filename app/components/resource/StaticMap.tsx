@@ -2,6 +2,7 @@ import {useMemo, type ComponentType} from 'react';
 import {View} from 'react-native';
 import type {Resource} from '../../common/resource';
 import type {MapMarker, MapViewProps} from '../../services/device/mapView';
+import {radii} from '../../styles/tokens';
 import {createStylesHook} from '../../styles/useTheme';
 
 type Props = {
@@ -35,6 +36,7 @@ export function StaticMap({
     <View style={[styles.map, {height}]}>
       <MapView
         isStatic
+        bottomInset={radii.sheet}
         region={region}
         markers={[marker]}
         highlightedMarkerId={id}

@@ -2,12 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQueries} from '@tanstack/react-query';
 import {useAppSelector} from '../../redux/hooks';
 import {selectSavedResourceIds} from '../../redux/savedSlice';
+import {hasQueryFailed} from '../../services/api/hasQueryFailed';
 import {useApiClient} from '../../services/api/useApiClient';
 import {useIsOnline} from '../../services/useIsOnline';
-import {
-  buildResourceQuery,
-  isConnectionFailure,
-} from '../resource/resourceQuery';
+import {buildResourceQuery} from '../resource/resourceQuery';
 
 /** Fetches every saved resource each time the screen gains focus. `SnapshotSync` stores the replies. */
 export function useSnapshotRefresh() {
@@ -22,8 +20,7 @@ export function useSnapshotRefresh() {
     })),
   });
   return {
-    isOffline:
-      !isOnline || results.some(({error}) => isConnectionFailure(error)),
+    isOffline: !isOnline || results.some(hasQueryFailed),
     // An offline refetch would not settle until the connection returns.
     refreshSnapshots: () =>
       Promise.all(isOnline ? results.map(({refetch}) => refetch()) : []),

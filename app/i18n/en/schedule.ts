@@ -21,6 +21,6 @@ export const schedule = {
   weeksOfMonth: '{{weeks}} of the month',
   months: '{{months}} only',
   season: 'Season: {{dates}}',
-  nextClosures: 'Next closed: {{dates}}',
+  laterClosures: 'and some later dates',
   closures: 'Closed: {{dates}}',
 };

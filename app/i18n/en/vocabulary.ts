@@ -13,7 +13,7 @@ export const vocabulary = {
   },
   services: {
     groceries: 'Groceries',
-    produce: 'Fruits and vegetables',
+    produce: 'Fresh produce',
     meals: 'Meals',
     breakfast: 'Breakfast',
     lunch: 'Lunch',

@@ -23,6 +23,6 @@ export const schedule: Translations['schedule'] = {
   weeksOfMonth: '{{weeks}} del mes',
   months: 'solo {{months}}',
   season: 'Temporada: {{dates}}',
-  nextClosures: 'Próximos cierres: {{dates}}',
+  laterClosures: 'y otras fechas más adelante',
   closures: 'Cerrado: {{dates}}',
 };

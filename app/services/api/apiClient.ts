@@ -14,7 +14,13 @@ import type {
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 export function createApiClient(options: DeviceServices['api']) {
-  const http = axios.create({...options, timeout: REQUEST_TIMEOUT_MS});
+  const http = axios.create({
+    ...options,
+    timeout: REQUEST_TIMEOUT_MS,
+    // A Wi-Fi portal or a school filter answers 200 with HTML, which must count as a failure.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
+  });
 
   async function sendRequest<Reply>(
     config: AxiosRequestConfig,
