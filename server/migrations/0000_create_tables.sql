@@ -44,7 +44,8 @@ CREATE TABLE `resource_revisions` (
 --> statement-breakpoint
 CREATE INDEX `resource_revisions_resource` ON `resource_revisions` (`resource_id`);--> statement-breakpoint
 CREATE TABLE `resource_search_keys` (
-	`row_id` integer PRIMARY KEY NOT NULL,
+	`position_id` integer PRIMARY KEY NOT NULL,
+	`row_id` integer NOT NULL,
 	`lat` real NOT NULL,
 	`lng` real NOT NULL,
 	`listed_until` integer NOT NULL,
