@@ -21,7 +21,7 @@ import type {
   ResourceFields,
 } from './resource-schemas.js';
 import {findEndDate} from './schedule.js';
-import {POSITION_IN_BOUNDS, createSearchIndexWriter} from './search-index.js';
+import {KEYS_IN_BOUNDS, createSearchIndexWriter} from './search-index.js';
 
 export interface WriteContext {
   /** `name` is the moderator's e-mail address or the import's source name. */
@@ -71,7 +71,7 @@ function parseDocument(document: string): Resource {
  */
 export function createResourceRepository(database: Database) {
   const connection = database.$client;
-  const writeSearchIndex = createSearchIndexWriter(database);
+  const searchIndex = createSearchIndexWriter(database);
   const insertRow = connection.prepare(
     `INSERT INTO resources (id, ${COLUMNS}) VALUES (@id, ${VALUES})`,
   );
@@ -92,8 +92,8 @@ export function createResourceRepository(database: Database) {
     .prepare();
   const selectDocumentsInBounds = connection
     .prepare<Bounds, string>(
-      `SELECT document FROM resource_positions CROSS JOIN resources USING (row_id)
-       WHERE ${POSITION_IN_BOUNDS}`,
+      `SELECT document FROM resources
+       WHERE row_id IN (SELECT row_id FROM ${KEYS_IN_BOUNDS})`,
     )
     .pluck();
 
@@ -165,7 +165,7 @@ export function createResourceRepository(database: Database) {
     const stored = {resource, version: 1, correctedFields: []};
     return runInTransaction(database, () => {
       const {lastInsertRowid} = insertRow.run(toRow(stored));
-      writeSearchIndex(Number(lastInsertRowid), resource);
+      searchIndex.addEntry(Number(lastInsertRowid), resource);
       if (context.author.kind === 'moderator') {
         recordRevision(undefined, stored, context);
       }
@@ -205,7 +205,8 @@ export function createResourceRepository(database: Database) {
           : addCorrections(correctedFields, changedFields),
       };
       updateRow.run(toRow(stored));
-      writeSearchIndex(row.rowId, resource);
+      searchIndex.removeEntry(row.rowId, before);
+      searchIndex.addEntry(row.rowId, resource);
       recordRevision(before, stored, context);
       return {...stored, changedFields};
     });

@@ -14,8 +14,8 @@ import {searchQuerySchema} from './search-schemas.js';
  * Resources are validated when they are written, so they are sent as a Buffer,
  * which bypasses the validating serializer.
  */
-function sendJson(reply: FastifyReply, json: string): void {
-  reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+function sendJson(reply: FastifyReply, json: Buffer): void {
+  reply.type('application/json; charset=utf-8').send(json);
 }
 
 export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
@@ -36,7 +36,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
       },
     },
     ({query: {bbox, lat, lng, filters, referenceTime}}, reply) => {
-      const documents = searchResources({
+      const json = searchResources({
         bounds: bbox,
         center: {lat, lng},
         filters,
@@ -44,7 +44,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
           ? new Date(referenceTime)
           : getCurrentTime(),
       });
-      sendJson(reply, `[${documents.join(',')}]`);
+      sendJson(reply, json);
     },
   );
 
@@ -63,7 +63,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
       if (!stored) {
         throw new ApiError(404, 'not_found', `No resource has id ${id}`);
       }
-      sendJson(reply, JSON.stringify(stored.resource));
+      sendJson(reply, Buffer.from(JSON.stringify(stored.resource)));
     },
   );
 };

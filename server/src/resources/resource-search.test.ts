@@ -79,9 +79,7 @@ it('agrees with a full scan in a dense area that spans two time zones', async ()
 
   fc.assert(
     fc.property(queries, query => {
-      const ids = searchResources(query).map(
-        document => JSON.parse(document).id,
-      );
+      const ids = JSON.parse(searchResources(query)).map(({id}) => id);
 
       expect(ids).toEqual(searchByFullScan(resources, query).map(({id}) => id));
     }),

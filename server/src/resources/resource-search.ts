@@ -2,7 +2,6 @@ import type {Database} from '../database/open-database.js';
 import {
   getBoundsAround,
   getDistanceKm,
-  getLongerSideKm,
   intersectBounds,
   splitAtAntimeridian,
   type Bounds,
@@ -13,12 +12,12 @@ import {prepareSearchStatements} from './search-index.js';
 import {createLanguagePattern, encodeCategories} from './search-keys.js';
 import type {SearchFilters} from './search-schemas.js';
 
-export const MAX_RESULT_COUNT = 500;
-/** Bounds with fewer resources than this are scanned in one pass. */
-const DENSE_RESOURCE_COUNT = 1000;
-const INITIAL_RADIUS_KM = 1;
-const MIN_RADIUS_FACTOR = 1.25;
-const MAX_RADIUS_FACTOR = 8;
+const MAX_RESULT_COUNT = 500;
+/** A scan covers a square, of which only the inscribed circle gives results. */
+const SCAN_COUNT_MARGIN = 1.5;
+const MIN_SCAN_COUNT_FACTOR = 3;
+const MIN_RADIUS_KM = 0.25;
+const RADIUS_FACTOR = 1.25;
 
 interface SearchQuery {
   bounds: Bounds;
@@ -33,37 +32,49 @@ interface Ring {
   outerKm: number;
 }
 
-/**
- * The ring expected to complete the results, at the density seen so far.
- * Once it would span most of `bounds`, it takes all that is left.
- */
-function getNextRing(
-  {outerKm}: Ring,
-  resultCount: number,
-  bounds: Bounds,
-): Ring {
-  const factor = MIN_RADIUS_FACTOR * Math.sqrt(MAX_RESULT_COUNT / resultCount);
-  const radiusKm = outerKm * Math.min(factor, MAX_RADIUS_FACTOR);
-  const isLast = radiusKm > getLongerSideKm(bounds) / 3;
-  return {innerKm: outerKm, outerKm: isLast ? Infinity : radiusKm};
+function clipBounds({bounds, center}: SearchQuery, radiusKm: number): Bounds[] {
+  return radiusKm === Infinity
+    ? splitAtAntimeridian(bounds)
+    : intersectBounds(bounds, getBoundsAround(center, radiusKm));
 }
 
 /**
- * Returns a function that gives the JSON documents of the nearest matches.
- * Dense bounds are scanned in growing rings around the center, so the work
- * follows the number of results instead of the number of resources in bounds.
+ * Returns a function that gives the nearest matches as a JSON array. Dense
+ * bounds are scanned in growing rings around the center, so the work follows
+ * the number of results instead of the number of resources in bounds.
  */
 export function createResourceSearch(
   database: Database,
-): (query: SearchQuery) => string[] {
-  const {countPositions, selectAnyTimeZone, selectCandidates, selectDocument} =
-    prepareSearchStatements(database);
+): (query: SearchQuery) => Buffer {
+  const statements = prepareSearchStatements(database);
 
-  function isDense(bounds: Bounds): boolean {
-    return splitAtAntimeridian(bounds).some(
-      part =>
-        countPositions.get(part, DENSE_RESOURCE_COUNT) === DENSE_RESOURCE_COUNT,
+  function hasPositionCount(
+    query: SearchQuery,
+    radiusKm: number,
+    minCount: number,
+  ): boolean {
+    return clipBounds(query, radiusKm).some(
+      bounds => statements.countPositions.get(bounds, minCount) === minCount,
     );
+  }
+
+  /**
+   * The ring whose square holds about `scanCount` resources, or all the rest if
+   * that is not many more. Counting reads only the R*Tree, so it is cheap.
+   */
+  function findRing(
+    query: SearchQuery,
+    innerKm: number,
+    scanCount: number,
+  ): Ring {
+    if (!hasPositionCount(query, Infinity, 2 * scanCount)) {
+      return {innerKm, outerKm: Infinity};
+    }
+    let outerKm = Math.max(innerKm, MIN_RADIUS_KM);
+    do {
+      outerKm *= RADIUS_FACTOR;
+    } while (!hasPositionCount(query, outerKm, scanCount));
+    return {innerKm, outerKm};
   }
 
   function findCandidates(
@@ -72,14 +83,14 @@ export function createResourceSearch(
     scheduleFilter?: ScheduleFilter,
   ) {
     // Most bounds lie in one time zone. Rows in any other skip the hours mask.
-    const timeZone = scheduleFilter && selectAnyTimeZone.get(bounds);
-    return selectCandidates.all({
-      ...bounds,
+    const timeZone = scheduleFilter && statements.selectAnyTimeZone.get(bounds);
+    return statements.selectCandidates.all({
       referenceTimeMs: referenceTime.getTime(),
       categoryMask: encodeCategories(filters.categories),
       languagePattern: createLanguagePattern(filters.languages),
       hoursMask: timeZone ? scheduleFilter.getHoursMask(timeZone) : 0n,
       timeZone: timeZone ?? null,
+      ...bounds,
     });
   }
 
@@ -88,14 +99,20 @@ export function createResourceSearch(
     query: SearchQuery,
     scheduleFilter?: ScheduleFilter,
   ): number[] {
-    const {bounds, center} = query;
-    return intersectBounds(bounds, getBoundsAround(center, outerKm))
-      .flatMap(part => findCandidates(part, query, scheduleFilter))
-      .map(([rowId, lat, lng]) => ({
-        rowId,
-        distanceKm: getDistanceKm(center, {lat, lng}),
-      }))
-      .filter(({distanceKm}) => innerKm <= distanceKm && distanceKm < outerKm)
+    const candidates: {rowId: number; distanceKm: number}[] = [];
+    for (const bounds of clipBounds(query, outerKm)) {
+      for (const [rowId, lat, lng] of findCandidates(
+        bounds,
+        query,
+        scheduleFilter,
+      )) {
+        const distanceKm = getDistanceKm(query.center, {lat, lng});
+        if (innerKm <= distanceKm && distanceKm < outerKm) {
+          candidates.push({rowId, distanceKm});
+        }
+      }
+    }
+    return candidates
       .sort(
         (first, second) =>
           first.distanceKm - second.distanceKm || first.rowId - second.rowId,
@@ -103,29 +120,40 @@ export function createResourceSearch(
       .map(candidate => candidate.rowId);
   }
 
-  function searchResources(query: SearchQuery): string[] {
-    const {bounds, filters, referenceTime} = query;
-    const scheduleFilter = createScheduleFilter(filters, referenceTime);
-    const documents: string[] = [];
-    let ring = {
-      innerKm: 0,
-      outerKm: isDense(bounds) ? INITIAL_RADIUS_KM : Infinity,
-    };
-    while (ring.innerKm < Infinity) {
+  function findMatchingRowIds(query: SearchQuery): number[] {
+    const scheduleFilter = createScheduleFilter(
+      query.filters,
+      query.referenceTime,
+    );
+    const isMatch = (rowId: number) =>
+      scheduleFilter?.matchesResource(
+        JSON.parse(statements.selectDocument.get(rowId)!),
+      ) ?? true;
+    const rowIds: number[] = [];
+    let scanCount = MAX_RESULT_COUNT * SCAN_COUNT_MARGIN;
+    let innerKm = 0;
+    while (innerKm < Infinity) {
+      const ring = findRing(query, innerKm, scanCount);
       for (const rowId of listNearestRowIds(ring, query, scheduleFilter)) {
-        const document = selectDocument.get(rowId)!;
-        if (scheduleFilter?.matchesResource(JSON.parse(document)) ?? true) {
-          documents.push(document);
-        }
-        if (documents.length === MAX_RESULT_COUNT) {
-          return documents;
+        if (isMatch(rowId) && rowIds.push(rowId) === MAX_RESULT_COUNT) {
+          return rowIds;
         }
       }
-      ring = getNextRing(ring, documents.length, bounds);
+      // The next scan should suffice if the same share of it matches.
+      const factor =
+        (SCAN_COUNT_MARGIN * MAX_RESULT_COUNT) / (rowIds.length + 1);
+      scanCount = Math.ceil(
+        scanCount * Math.max(factor, MIN_SCAN_COUNT_FACTOR),
+      );
+      innerKm = ring.outerKm;
     }
-    return documents;
+    return rowIds;
   }
 
   // One read transaction gives every statement the same snapshot.
-  return database.$client.transaction(searchResources);
+  return database.$client.transaction((query: SearchQuery) =>
+    statements.selectDocumentArray.get(
+      JSON.stringify(findMatchingRowIds(query)),
+    )!,
+  );
 }

@@ -33,11 +33,12 @@ export const resources = sqliteTable('resources', {
 /**
  * What a search filters and sorts on. The rows are narrow so that scanning a
  * dense area reads few pages. The R*Tree `resource_positions` has the same
- * `row_id`; Drizzle cannot declare it, so it has a custom migration.
+ * `position_id`; Drizzle cannot declare it, so it has a custom migration.
  */
 export const resourceSearchKeys = sqliteTable('resource_search_keys', {
+  positionId: integer('position_id').primaryKey(),
   rowId: integer('row_id')
-    .primaryKey()
+    .notNull()
     .references(() => resources.rowId),
   lat: real('lat').notNull(),
   lng: real('lng').notNull(),
