@@ -22,14 +22,14 @@ WHEN (new.`name`, new.`city`, new.`state`, new.`zip`) <> (old.`name`, old.`city`
 	SELECT * FROM `resource_words_source` WHERE `row_id` = new.`row_id`;
 END;
 --> statement-breakpoint
--- The call list. The trailing columns let it filter without reading rows.
-CREATE INDEX `resources_oldest` ON `resources` (`last_verified`, `end_date`)
+-- The call list. The expression must equal END_DATE in call-list.ts.
+CREATE INDEX `resources_oldest` ON `resources` (ifnull(`end_date`, '9999-12-31'), `last_verified`)
 WHERE `status` = 'active';
 --> statement-breakpoint
-CREATE INDEX `resources_oldest_without_hours` ON `resources` (`last_verified`, `end_date`)
+CREATE INDEX `resources_oldest_without_hours` ON `resources` (ifnull(`end_date`, '9999-12-31'), `last_verified`)
 WHERE `status` = 'active' AND `has_hours` = 0;
 --> statement-breakpoint
-CREATE INDEX `resources_oldest_by_state` ON `resources` (`state`, `last_verified`, `end_date`, `has_hours`)
+CREATE INDEX `resources_oldest_by_state` ON `resources` (`state`, ifnull(`end_date`, '9999-12-31'), `last_verified`, `has_hours`)
 WHERE `status` = 'active';
 --> statement-breakpoint
 CREATE INDEX `resources_zip` ON `resources` (`zip`, `last_verified`);
