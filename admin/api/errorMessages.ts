@@ -26,5 +26,5 @@ export function describeError(error: unknown): string {
   const reply = getErrorResponse(error)?.data;
   return reply?.code
     ? (MESSAGES[reply.code] ?? reply.message)
-    : 'The server did not answer. Check your connection and try again.';
+    : 'The server did not answer. Check your connection.';
 }

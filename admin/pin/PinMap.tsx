@@ -2,6 +2,7 @@ import {useRef, useState, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates, Region} from '../../app/common/coordinates';
 import type {ResourceType} from '../../app/common/resource';
+import {buildRegion} from '../../app/common/search/region';
 import type {MapViewProps} from '../../app/services/device/mapView';
 import {radii} from '../../app/styles/tokens';
 import {MarkerView} from '../../app/ui/MarkerView';
@@ -14,24 +15,19 @@ type Props = {
   onMove: (coordinateText: string) => void;
 };
 
-/** About 450 m. */
-const SPAN_DEGREES = 0.004;
-
-function buildRegion({lat, lng}: Coordinates): Region {
-  return {lat, lng, latDelta: SPAN_DEGREES, lngDelta: SPAN_DEGREES};
-}
+const SPAN_KM = 0.9;
 
 /** A map that pans under a fixed pin at its center. */
 export function PinMap({MapView, pin, resourceType, onMove}: Props) {
   const pinText = formatCoordinates(pin);
   const [camera, setCamera] = useState({
-    region: buildRegion(pin),
+    region: buildRegion(pin, SPAN_KM),
     centerText: pinText,
   });
   // The map also reports the moves that `region` causes. Only the moderator's own may move the pin.
   const touchedRegionRef = useRef<Region>(null);
   if (pinText !== camera.centerText) {
-    setCamera({region: buildRegion(pin), centerText: pinText});
+    setCamera({region: buildRegion(pin, SPAN_KM), centerText: pinText});
   }
 
   function recordInput() {
@@ -56,6 +52,7 @@ export function PinMap({MapView, pin, resourceType, onMove}: Props) {
         <MapView
           region={camera.region}
           markers={[]}
+          searchCenter={camera.region}
           onRegionChange={handleRegionChange}
         />
         <View style={[StyleSheet.absoluteFill, styles.pinLayer]}>

@@ -73,6 +73,7 @@ export function ResourceHeader({stored: {resource, version}}: Props) {
           />
           <Button
             variant="plain"
+            style={layoutStyles.grow}
             label={isClosed ? 'Reopen site' : 'Close site'}
             isDisabled={isPending}
             onPress={() =>

@@ -59,7 +59,13 @@ export function useResourceDraft(
     /** Defined once a new resource has enough fields to look for duplicates. */
     newSite:
       !current && isIdentified && pin
-        ? {name, address, phone: parseUsPhone(phone), ...pin}
+        ? {
+            name,
+            type: resourceType,
+            address,
+            phone: parseUsPhone(phone),
+            ...pin,
+          }
         : undefined,
     submitEdit,
   };

@@ -1,22 +1,10 @@
 import {useState} from 'react';
-import {formatDistanceToNowStrict} from 'date-fns';
-import {Banner} from '../../app/ui/Banner';
-import {useAnnouncement} from '../../app/ui/useAnnouncement';
 import type {Review} from '../api/adminTypes';
-import {PinCard} from '../pin/PinCard';
-import {DuplicateWarning} from '../resources/DuplicateWarning';
-import {FieldListCard} from '../resources/FieldListCard';
-import {CLOSURE_EFFECT} from '../resources/ResourceHeader';
-import {VerificationCheckbox} from '../resources/VerificationCheckbox';
-import {Columns} from '../ui/Columns';
 import {ErrorBanner} from '../ui/ErrorBanner';
 import {FormPage} from '../ui/FormPage';
-import {PageHeader} from '../ui/PageHeader';
 import {ShortcutButton} from '../ui/ShortcutButton';
 import {CorrectionDialog} from './CorrectionDialog';
-import {CurrentResourceCard} from './CurrentResourceCard';
-import {NoteCard} from './NoteCard';
-import {ProposalTable} from './ProposalTable';
+import {ReviewDetails} from './ReviewDetails';
 import {useDecision} from './useDecision';
 import {useReviewDraft} from './useReviewDraft';
 
@@ -27,8 +15,6 @@ type Props = {
 };
 
 export function PendingReview({review, onDone, onReload}: Props) {
-  const {suggestion} = review;
-  const resource = review.current?.resource;
   const [isCorrecting, setIsCorrecting] = useState(false);
   const draft = useReviewDraft(review);
   const {acceptance, pinDraft, proposals, excludedNames} = draft;
@@ -36,12 +22,10 @@ export function PendingReview({review, onDone, onReload}: Props) {
     review,
     onDone,
   );
-  const {name = '', type = 'other', phone} = resource ?? draft.changes;
   const selectedCount = proposals.filter(
     proposal => !excludedNames.includes(proposal.name),
   ).length;
   const isPartial = selectedCount < proposals.length;
-  useAnnouncement(`Suggestion for ${name}`);
 
   function acceptSuggestion() {
     if (!pinDraft || pinDraft.validatePin()) {
@@ -90,65 +74,12 @@ export function PendingReview({review, onDone, onReload}: Props) {
           />
         </>
       }>
-      <PageHeader
-        resourceType={type}
-        title={name}
-        subtitle={`${resource ? 'Edit' : 'New site'} suggested ${formatDistanceToNowStrict(suggestion.createdAt)} ago`}
-      />
-      <Columns
-        side={
-          <>
-            {pinDraft && (
-              <PinCard
-                draft={pinDraft}
-                current={resource}
-                resourceType={type}
-              />
-            )}
-            {resource && (
-              <CurrentResourceCard resource={resource} hasMap={!pinDraft} />
-            )}
-          </>
-        }>
-        {acceptance.flags.length > 0 && (
-          <Banner
-            tone="danger"
-            icon="warning-outline"
-            title="Accepting closes this site"
-            message={CLOSURE_EFFECT}
-          />
-        )}
-        {!resource && pinDraft?.pin && (
-          <DuplicateWarning
-            site={{
-              name,
-              address: pinDraft.address,
-              phone: phone ?? undefined,
-              ...pinDraft.pin,
-            }}
-          />
-        )}
-        {!resource && (
-          <FieldListCard title="Proposed listing" fields={draft.changes} />
-        )}
-        {proposals.length > 0 && (
-          <ProposalTable
-            proposals={proposals}
-            excludedNames={excludedNames}
-            onToggle={draft.toggleProposal}
-          />
-        )}
-        {suggestion.note !== null && <NoteCard note={suggestion.note} />}
-        <VerificationCheckbox
-          isChecked={acceptance.isChecked}
-          onChange={draft.setIsChecked}
-        />
-      </Columns>
+      <ReviewDetails review={review} draft={draft} />
       {isCorrecting && (
         <CorrectionDialog
-          current={resource}
+          current={review.current?.resource}
           changes={draft.changes}
-          note={suggestion.note}
+          note={review.suggestion.note}
           onCorrect={draft.correctChanges}
           onClose={() => setIsCorrecting(false)}
         />

@@ -16,6 +16,7 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
   const isSplitLayout = useWindowDimensions().width >= SPLIT_LAYOUT_MIN_WIDTH;
   const queue = useQueue();
   const serverId = route.params?.serverId;
+  const isLoading = queue.query.isPending || queue.query.isPlaceholderData;
   const index = queue.serverIds.findIndex(id => id === serverId);
   const [firstId, previousId, nextId] = [0, index - 1, index + 1].map<
     string | undefined
@@ -42,7 +43,7 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
       {(isSplitLayout || !serverId) && (
         <View
           style={
-            isSplitLayout && (serverId || queue.query.data?.items.length)
+            isSplitLayout && (serverId || firstId || isLoading)
               ? styles.sidePane
               : layoutStyles.fill
           }>

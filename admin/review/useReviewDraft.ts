@@ -7,6 +7,8 @@ import {usePinDraft} from '../pin/usePinDraft';
 import type {RowName} from '../resources/fieldRows';
 import {findProposedPin, listProposals, selectChanges} from './proposals';
 
+export type ReviewDraft = ReturnType<typeof useReviewDraft>;
+
 /** What the moderator has chosen from a suggestion, and corrected in it, so far. */
 export function useReviewDraft({suggestion, current}: Review) {
   const {t} = useTranslation();

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../app/styles/tokens';
 import {useIsWideLayout} from '../../app/styles/useIsWideLayout';
 import {Button} from '../../app/ui/Button';
+import {layoutStyles} from './layoutStyles';
 import {Shortcut} from './Shortcut';
 import {SUBMIT_KEY} from './useShortcut';
 
@@ -13,12 +14,7 @@ export function ShortcutButton({shortcutKey, style, ...buttonProps}: Props) {
   const isWideLayout = useIsWideLayout();
   const {onPress, isDisabled, isBusy} = buttonProps;
   return (
-    <View
-      style={[
-        styles.container,
-        !isWideLayout && styles.narrowContainer,
-        style,
-      ]}>
+    <View style={[styles.container, !isWideLayout && layoutStyles.grow, style]}>
       <Button
         {...buttonProps}
         style={
@@ -38,7 +34,6 @@ export function ShortcutButton({shortcutKey, style, ...buttonProps}: Props) {
 
 const styles = StyleSheet.create({
   container: {justifyContent: 'center'},
-  narrowContainer: {flexGrow: 1},
   button: {paddingRight: 46},
   submitButton: {paddingRight: 100},
   key: {position: 'absolute', right: spacing.md, pointerEvents: 'none'},

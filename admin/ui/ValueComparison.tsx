@@ -7,12 +7,13 @@ type Side = {label: string; lines: readonly string[]};
 
 type Props = {before: Side; after: Side; isHighlighted?: boolean};
 
-/** Two values of a field, side by side. `isHighlighted` applies to `after`. */
+/** Two values of a field, side by side, with the lines that differ in bold. `isHighlighted` applies to `after`. */
 export function ValueComparison({before, after, isHighlighted}: Props) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {[before, after].map(side => {
+        const otherSide = side === after ? before : after;
         const hasAccent = isHighlighted && side === after;
         return (
           <View
@@ -24,9 +25,19 @@ export function ValueComparison({before, after, isHighlighted}: Props) {
               color={hasAccent ? 'accent' : 'textSecondary'}>
               {side.label}
             </AppText>
-            <AppText color={side.lines.length > 0 ? 'text' : 'textSecondary'}>
-              {side.lines.join('\n') || 'None'}
-            </AppText>
+            {side.lines.map((line, index) => (
+              <AppText
+                key={index}
+                weight={otherSide.lines.includes(line) ? 'regular' : 'semiBold'}
+                color={
+                  otherSide.lines.includes(line) ? 'textSecondary' : 'text'
+                }>
+                {line}
+              </AppText>
+            ))}
+            {side.lines.length === 0 && (
+              <AppText color="textSecondary">None</AppText>
+            )}
           </View>
         );
       })}
@@ -35,9 +46,10 @@ export function ValueComparison({before, after, isHighlighted}: Props) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 180,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,

@@ -5,6 +5,7 @@ export const PAGE_MAX_WIDTH = 1120;
 
 export const layoutStyles = StyleSheet.create({
   fill: {flex: 1},
+  grow: {flexGrow: 1},
   /** A screen's centered column of cards. */
   page: {
     flexGrow: 1,

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 export const PAGE_SIZE = 25;
 /** Bounds the rows that an OFFSET skips, and so the duration of a query. */
-const MAX_PAGE = 400;
+const MAX_PAGE = 40;
 
 export const pageQuerySchema = z.object({
   page: z.coerce.number().int().min(1).max(MAX_PAGE).default(1),

@@ -1,4 +1,4 @@
-import {and, eq, gte, isNull, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Database} from '../../database/open-database.js';
 import {resources} from '../../database/schema/resources.js';
@@ -17,6 +17,28 @@ export const callListQuerySchema = pageQuerySchema.extend({
       'A state name, a state code or a ZIP code; empty for the whole US',
     ),
 });
+
+/** The expression that the call list's indexes start with. */
+const END_DATE = sql`ifnull(end_date, '9999-12-31')`;
+
+/**
+ * The same as `END_DATE >= today`, but lists the few distinct end dates. SQLite
+ * then reads only the oldest rows of each, where a range would sort them all.
+ */
+function matchNotEnded(today: string): SQL {
+  return sql`${END_DATE} IN (
+    WITH RECURSIVE end_dates(date) AS (
+      SELECT ${today}
+      UNION ALL
+      SELECT (
+        SELECT min(${END_DATE}) FROM resources
+        WHERE status = 'active' AND ${END_DATE} > date
+      )
+      FROM end_dates WHERE date IS NOT NULL
+    )
+    SELECT date FROM end_dates
+  )`;
+}
 
 function matchArea(area: string): SQL {
   const zip = /^\d{5}(?=(-\d{4})?$)/.exec(area)?.[0];
@@ -43,7 +65,7 @@ export function readCallList(
   const condition = and(
     sql`status = 'active'`,
     sql`has_hours = 0`.if(reason === 'unknown_hours'),
-    or(isNull(resources.endDate), gte(resources.endDate, today.date)),
+    matchNotEnded(today.date),
     area ? matchArea(area) : undefined,
   );
   return readPage(page, (limit, offset) =>

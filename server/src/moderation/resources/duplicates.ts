@@ -2,66 +2,57 @@ import {eq} from 'drizzle-orm';
 import type {z} from 'zod';
 import type {Database} from '../../database/open-database.js';
 import {resources} from '../../database/schema/resources.js';
-import {parseStreetAddress} from '../../geocoding/street-names.js';
-import {buildNameKey, splitWords} from '../../geocoding/words.js';
-import {createResourceRepository} from '../../resources/resource-repository.js';
+import {
+  findLikelyDuplicates,
+  hasSameAddress,
+  isSameOrganization,
+} from '../../import/store/same-site.js';
 import {
   resourceFieldsSchema,
   type Resource,
 } from '../../resources/resource-schemas.js';
 
-const SAME_BUILDING_KM = 0.05;
-const NEIGHBORHOOD_KM = 1.5;
-const MAX_ZIP_CANDIDATE_COUNT = 1000;
+const MAX_CANDIDATE_COUNT = 1000;
 const MAX_DUPLICATE_COUNT = 5;
 
 export const duplicateQuerySchema = resourceFieldsSchema
-  .pick({name: true, address: true, lat: true, lng: true, phone: true})
+  .pick({
+    name: true,
+    type: true,
+    address: true,
+    lat: true,
+    lng: true,
+    phone: true,
+  })
   .meta({id: 'DuplicateQuery'});
 
-type Site = z.infer<typeof duplicateQuerySchema>;
+type DuplicateQuery = z.infer<typeof duplicateQuerySchema>;
 
-function buildStreetKey({address}: Site): string | undefined {
-  const parsed = parseStreetAddress(address.line1);
-  return parsed && `${parsed.houseNumber} ${parsed.street.key}`;
+function findSimilarInZip(
+  database: Database,
+  site: DuplicateQuery,
+): Resource[] {
+  return database
+    .select({document: resources.document})
+    .from(resources)
+    .where(eq(resources.zip, site.address.zip))
+    .limit(MAX_CANDIDATE_COUNT)
+    .all()
+    .map(row => row.document)
+    .filter(
+      resource =>
+        isSameOrganization(site, resource) || hasSameAddress(site, resource),
+    );
 }
 
-function isSimilarSite(site: Site, candidate: Site): boolean {
-  const [nameKey, candidateNameKey] = [site, candidate].map(({name}) =>
-    buildNameKey(splitWords(name)),
-  );
-  const streetKey = buildStreetKey(site);
-  return (
-    nameKey.includes(candidateNameKey) ||
-    candidateNameKey.includes(nameKey) ||
-    (streetKey !== undefined && streetKey === buildStreetKey(candidate)) ||
-    (site.phone !== undefined && site.phone === candidate.phone)
-  );
-}
-
-/**
- * Any resource at the pin, then those in the neighborhood or ZIP code that
- * share the name, street address or phone. This is looser than the importer's
- * rule, because it only warns and the pin may still be at the ZIP code's center.
- */
-export function findDuplicates(database: Database, site: Site): Resource[] {
-  const {findResourcesNear} = createResourceRepository(database);
-  const {zip} = site.address;
-  const zipRows = zip
-    ? database
-        .select()
-        .from(resources)
-        .where(eq(resources.zip, zip))
-        .limit(MAX_ZIP_CANDIDATE_COUNT)
-        .all()
-    : [];
-  const candidates = [
-    ...findResourcesNear(site, NEIGHBORHOOD_KM),
-    ...zipRows.map(row => row.document),
-  ];
+/** Looks near the pin, then in the whole ZIP code, because the pin may still be at its center. */
+export function findDuplicates(
+  database: Database,
+  site: DuplicateQuery,
+): Resource[] {
   const duplicates = [
-    ...findResourcesNear(site, SAME_BUILDING_KM),
-    ...candidates.filter(candidate => isSimilarSite(site, candidate)),
+    ...findLikelyDuplicates(database, site),
+    ...(site.address.zip ? findSimilarInZip(database, site) : []),
   ];
   const duplicatesById = new Map(
     duplicates.map(resource => [resource.id, resource]),

@@ -17,7 +17,7 @@ export const versionSchema = z
   .min(1)
   .describe('A write that names an outdated version gets a 409');
 
-export const fieldNameSchema = resourceFieldsSchema
+const fieldNameSchema = resourceFieldsSchema
   .keyof()
   .meta({id: 'ResourceFieldName'});
 

@@ -132,6 +132,28 @@ describe('the call list', () => {
     },
   );
 
+  it('merges listings whose season has not ended in order of age', async () => {
+    const {addResource, getJson} = await buildBackOffice();
+    const startDate = '2026-09-01';
+    addResource({
+      name: 'Ends today',
+      lastVerified: '2026-03-01',
+      season: {startDate, endDate: '2027-01-12'},
+    });
+    addResource({name: 'All year', lastVerified: '2026-02-01'});
+    addResource({
+      name: 'Ends in May',
+      lastVerified: '2026-01-01',
+      season: {startDate, endDate: '2027-05-31'},
+    });
+
+    expect(listNames(await getJson('/call-list'))).toEqual([
+      'Ends in May',
+      'All year',
+      'Ends today',
+    ]);
+  });
+
   it('refuses an area that is no state or ZIP code', async () => {
     const {getJson} = await buildBackOffice();
 
@@ -150,6 +172,7 @@ describe('duplicates of a new site', () => {
   };
   const newSite = {
     name: 'Wright Street Fridge',
+    type: 'other',
     address,
     lat: 39.79,
     lng: -84.22,

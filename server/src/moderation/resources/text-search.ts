@@ -8,31 +8,46 @@ import {readPage, type Page} from '../paging.js';
 /** Bounds the rows that a search sorts. */
 const MAX_MATCH_COUNT = 1000;
 const MAX_WORD_COUNT = 12;
-/** A shorter prefix expands to a large share of the index. */
+/**
+ * FTS5 streams the matches of a whole word, but loads all those of a prefix.
+ * So a short word, or one as common as "pantry", must match whole.
+ */
 const MIN_PREFIX_LENGTH = 3;
+const COMMON_WORD_MATCH_COUNT = 10_000;
 const ZIP_EXTENSION_PATTERN = /(?<=\b\d{5})-\d{4}\b/;
 
-/** Each word is quoted, so that no input is read as an FTS5 operator. */
-function buildMatchExpression(text: string): string {
-  const words = splitWords(text.replace(ZIP_EXTENSION_PATTERN, '')).map(
-    word => word.text,
-  );
-  return [...new Set(words)]
-    .slice(0, MAX_WORD_COUNT)
-    .map(word => (word.length < MIN_PREFIX_LENGTH ? `"${word}"` : `"${word}"*`))
-    .join(' ');
-}
-
-function findMatchingRowIds(
+function selectRowIds(
   database: Database,
   matchExpression: string,
+  limit: number,
+  offset = 0,
 ): number[] {
   return database.$client
-    .prepare<[string, number], number>(
-      'SELECT rowid FROM resource_words(?) LIMIT ?',
+    .prepare<[string, number, number], number>(
+      'SELECT rowid FROM resource_words(?) LIMIT ? OFFSET ?',
     )
     .pluck()
-    .all(matchExpression, MAX_MATCH_COUNT + 1);
+    .all(matchExpression, limit, offset);
+}
+
+/** The quotes keep `word` from being read as an FTS5 operator. */
+function buildMatchTerm(database: Database, word: string): string {
+  const wholeWord = `"${word}"`;
+  const isCommon =
+    selectRowIds(database, wholeWord, 1, COMMON_WORD_MATCH_COUNT).length > 0;
+  return isCommon || word.length < MIN_PREFIX_LENGTH
+    ? wholeWord
+    : `${wholeWord}*`;
+}
+
+function findMatchingRowIds(database: Database, text: string): number[] {
+  const terms = splitWords(text.replace(ZIP_EXTENSION_PATTERN, ''))
+    .slice(0, MAX_WORD_COUNT)
+    .map(word => buildMatchTerm(database, word.text));
+  const matchExpression = [...new Set(terms)].join(' ');
+  return matchExpression
+    ? selectRowIds(database, matchExpression, MAX_MATCH_COUNT + 1)
+    : [];
 }
 
 /**
@@ -44,10 +59,7 @@ export function searchResourcesByText(
   text: string,
   page: number,
 ): Page<Resource> & {isTruncated: boolean} {
-  const matchExpression = buildMatchExpression(text);
-  const rowIds = matchExpression
-    ? findMatchingRowIds(database, matchExpression)
-    : [];
+  const rowIds = findMatchingRowIds(database, text);
   const query = database
     .select({document: resources.document})
     .from(resources)

@@ -22,10 +22,7 @@ const FILTER_CONDITIONS: Record<QueueFilter, SQL> = {
   new: sql`state = 'pending' AND resource_id IS NULL`,
 };
 
-function countSuggestions(
-  database: Database,
-  condition: SQL | undefined,
-): number {
+function countSuggestions(database: Database, condition: SQL): number {
   const [{rowCount}] = database
     .select({rowCount: count()})
     .from(suggestions)
@@ -52,28 +49,35 @@ function matchFirstOfGroup(condition: SQL): SQL {
   )`;
 }
 
-function readGroup(
+function readGroups(
   database: Database,
   condition: SQL,
-  firstRow: typeof suggestions.$inferSelect,
-): QueueGroup {
-  const {resourceId} = firstRow;
-  if (resourceId === null) {
-    return {resource: null, suggestionCount: 1, suggestions: [firstRow]};
-  }
-  const [{document}] = database
-    .select()
+  firstRows: (typeof suggestions.$inferSelect)[],
+): QueueGroup[] {
+  const idParameter = sql.placeholder('resourceId');
+  const groupCondition = and(
+    condition,
+    eq(suggestions.resourceId, idParameter),
+  );
+  const selectSuggestions = selectOldestFirst(database, groupCondition)
+    .limit(MAX_GROUP_SIZE)
+    .prepare();
+  const selectResource = database
+    .select({
+      resource: resources.document,
+      suggestionCount: database.$count(suggestions, groupCondition),
+    })
     .from(resources)
-    .where(eq(resources.id, resourceId))
-    .all();
-  const groupCondition = and(condition, eq(suggestions.resourceId, resourceId));
-  return {
-    resource: document,
-    suggestionCount: countSuggestions(database, groupCondition),
-    suggestions: selectOldestFirst(database, groupCondition)
-      .limit(MAX_GROUP_SIZE)
-      .all(),
-  };
+    .where(eq(resources.id, idParameter))
+    .prepare();
+  return firstRows.map(row =>
+    row.resourceId === null
+      ? {resource: null, suggestionCount: 1, suggestions: [row]}
+      : {
+          ...selectResource.all(row)[0],
+          suggestions: selectSuggestions.all(row),
+        },
+  );
 }
 
 /** Pending suggestions grouped by resource, in the order of each group's oldest. */
@@ -89,7 +93,7 @@ export function readQueue(
       .all(),
   );
   return {
-    items: firstRows.map(row => readGroup(database, condition, row)),
+    items: readGroups(database, condition, firstRows),
     hasNextPage,
     counts: {
       all: countSuggestions(database, FILTER_CONDITIONS.all),

@@ -2,6 +2,7 @@ import {createReadStream} from 'node:fs';
 import {join} from 'node:path';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {EXPORT_FORMATS} from '../../export/export-resources.js';
 import {errorResponseSchema} from '../../http/error-schemas.js';
 import {
   createTransferDirectory,
@@ -9,7 +10,7 @@ import {
   type TransferRunner,
 } from './transfer-runner.js';
 
-const formatSchema = z.enum(['json', 'csv', 'hsds']).meta({id: 'ExportFormat'});
+const formatSchema = z.enum(EXPORT_FORMATS).meta({id: 'ExportFormat'});
 
 const FILES_BY_FORMAT = {
   json: {fileName: 'free-food-sites.json', contentType: 'application/json'},
