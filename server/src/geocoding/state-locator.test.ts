@@ -1,4 +1,5 @@
 import {expect, it} from 'vitest';
+import {readGazetteerRows} from './gazetteer-files.js';
 import {findStateAt} from './state-locator.js';
 
 it.each([
@@ -35,4 +36,12 @@ it.each([
   ['0,0', 0, 0],
 ])('puts %s outside the US', (_name, lat, lng) => {
   expect(findStateAt({lat, lng})).toBeUndefined();
+});
+
+it('puts every ZIP code in the US, except that of Wake Island', () => {
+  const outliers = readGazetteerRows('zip-codes').filter(
+    ([, , , lat, lng]) => !findStateAt({lat, lng}),
+  );
+
+  expect(outliers.map(([zip]) => zip)).toEqual(['96898']);
 });

@@ -1,16 +1,12 @@
-import {isDeepStrictEqual} from 'node:util';
 import {LRUCache} from 'lru-cache';
 import {readSchedule} from './parse-hours.js';
-import type {Schedule, Slot} from './rules.js';
+import type {Schedule} from './rules.js';
+import {haveSameWeekdays} from './slots.js';
 import {tokenize} from './tokenize.js';
 import {assertReadable} from './unreadable-hours.js';
 
 /** The rows of a file repeat the same days and times many times over. */
 const scheduleCache = new LRUCache<string, Schedule>({max: 10_000});
-
-function collectDays(slots: Slot[]): Set<number> {
-  return new Set(slots.map(({day}) => day));
-}
 
 function assertSameDays(days: string, {slots}: Schedule): void {
   const listedDays = readSchedule(`${days} 24 hours`);
@@ -20,7 +16,7 @@ function assertSameDays(days: string, {slots}: Schedule): void {
       listedDays.slots.every(
         ({weeksOfMonth, months, date}) => !weeksOfMonth && !months && !date,
       ) &&
-      isDeepStrictEqual(collectDays(listedDays.slots), collectDays(slots)),
+      haveSameWeekdays(listedDays.slots, slots),
     'The days cell and the times cell disagree',
   );
 }

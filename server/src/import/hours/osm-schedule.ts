@@ -1,6 +1,7 @@
+import {readSingleDates} from './calendar.js';
+import {ALL_DAYS} from './day-tokens.js';
 import {resolveTimes} from './resolve-times.js';
 import type {ClosureToken, OpeningRule, Schedule, Slot} from './rules.js';
-import {readSingleDates} from './calendar.js';
 import {applyExclusion, expandRule} from './slots.js';
 import {isKind, type Token} from './tokens.js';
 import {assertReadable, UnreadableHoursError} from './unreadable-hours.js';
@@ -125,7 +126,14 @@ function readOpenSlots({days, times, months, calendar}: OsmRule): Slot[] {
   ) {
     return expandRule({days: readSingleDates(dates.ranges), times});
   }
-  assertReadable(calendar.length === 0, 'A rule applies to part of the year');
+  // "PH,Mo-Su" is every day.
+  const isEveryDay =
+    days.length === ALL_DAYS.length &&
+    calendar.every(({kind}) => kind === 'holiday');
+  assertReadable(
+    calendar.length === 0 || isEveryDay,
+    'A rule applies to part of the year',
+  );
   assertReadable(days.length > 0, 'A rule has no days');
   return expandRule({days, times, months});
 }

@@ -151,6 +151,19 @@ describe('notes', () => {
     expect(parseCells({...cells, notes})).toEqual(parseCells(cells));
   });
 
+  it.each([
+    [
+      'Only open on the second and fourth Saturdays of each month.',
+      'Sa[2,4] 09:00-11:00',
+    ],
+    ['Free vegan food for anyone, every Saturday', 'Sa 09:00-11:00'],
+    ['Almost every Saturday', 'unknown'],
+    ['Fresh produce on the 2nd Saturday', 'unknown'],
+    ['3rd Friday only', 'unknown'],
+  ])('reads Saturday hours with %j as %s', (notes, expected) => {
+    expect(formatCells({text: 'Sat 9-11', notes})).toBe(expected);
+  });
+
   it('accepts notes that repeat the hours', () => {
     expect(parseCells({...cells, notes: 'Weekdays 11:30am-12:30pm'})).toEqual(
       parseCells(cells),

@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {DateRange} from '../../resources/resource-schemas.js';
 import {WEEKDAY_NAMES} from '../weekdays.js';
+import {applyNotes} from './apply-notes.js';
 import {readDaysAndTimes} from './days-and-times.js';
 import {applyFrequency, isWeekly, spellWeekNumbers} from './frequency.js';
 import {
@@ -10,7 +11,7 @@ import {
   type ParsedHours,
 } from './parse-hours.js';
 import type {Schedule} from './rules.js';
-import {applyNotes, hasScheduleRestriction} from './schedule-notes.js';
+import {hasScheduleRestriction} from './schedule-notes.js';
 import {assertReadable, tryReading} from './unreadable-hours.js';
 
 /** Every text has passed through `cleanCell`. */

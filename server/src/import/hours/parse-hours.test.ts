@@ -63,6 +63,8 @@ describe('days', () => {
     ['Mon, Wed, 3rd Sat', 'Mo,We,Sa[3]'],
     ['1st and 3rd Tuesday and Thursday', 'Tu[1,3],Th[1,3]'],
     ['Tue (2nd), Thu (4th)', 'Tu[2],Th[4]'],
+    ['WED (2,4), SAT(1)', 'We[2,4],Sa[1]'],
+    ['SatLast', 'Sa[-1]'],
     ['first and last Wednesday', 'We[1,-1]'],
     ['3rd week of the month: Friday', 'Fr[3]'],
     ['Every Tuesday except the first Tuesday of the month', 'Tu[2,3,4,5]'],
@@ -280,6 +282,7 @@ describe.each(
     'doubtful days': [
       '09:00-17:00',
       'T-Th 9-12',
+      'WED/SAT 10AM-12PM/2-4PM',
       'Monday,s Fridays 9-12',
       'Monday 9-5\nTuesday\nWednesday 9-5',
       'Mon 9-11, Tue lunch, Wed 1-3',

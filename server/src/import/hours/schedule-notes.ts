@@ -1,13 +1,6 @@
 import {MONTH_SOURCE} from './date-tokens.js';
-import {mergeDayPhrases} from './day-phrases.js';
-import {extractExclusions} from './exclusions.js';
-import {resolveTimes} from './resolve-times.js';
-import type {Schedule} from './rules.js';
-import {applyExclusion} from './slots.js';
 import {CLOCK_RANGE_SOURCE} from './time-tokens.js';
-import {normalizeText, tokenize} from './tokenize.js';
-import {isKind, type Token} from './tokens.js';
-import {assertReadable} from './unreadable-hours.js';
+import {normalizeText} from './tokenize.js';
 
 /** Phrases that use the words of a restriction without being one. */
 const HARMLESS_PATTERN = new RegExp(
@@ -21,11 +14,14 @@ const HARMLESS_PATTERN = new RegExp(
     'first[ -]come[ ,/-]{1,2}first[ -]served?',
     '(?:first|1st|2nd|second|3rd|third)[ -](?:floor|visit|time|baptist|methodist|presbyterian|harvest)',
     // A limit on each household's visits.
-    '(?:may|can) (?:visit|come|shop|receive food|be served)(?: only| up to)? (?:once|twice) (?:a|per|each) (?:month|week)',
-    '(?:visits?|box|bag) (?:a|per) (?:month|week)',
-    'monthly income',
+    '(?:may|can|welcome to)(?: only)? (?:visit|come|attend|shop|receive food|be served)(?: only| up to)? (?:once|twice|[1-4] times?)(?: a | per | each |/)(?:month|week)',
+    '(?:visits?|box|bag|household|family) (?:a|per) (?:month|week)',
+    'monthly income|first and last names?|(?:produce|fruits?|vegetables) [(]?(?:when )?in season',
+    '(?:during|at)(?: the| our| any)?(?: noted| listed| these| normal| regular| open| business| pantry| food){1,2} hours',
+    // An addition leaves the hours true, though incomplete.
+    '^also (?:open|distributes|offers|provides) [^.,;(\\n]*',
   ].join('|'),
-  'g',
+  'gm',
 );
 
 /** Notes are free text, so unlike hours they are checked against a list of suspect words. */
@@ -51,7 +47,7 @@ const RESTRICTION_PATTERN = new RegExp(
 /** A full stop after a word too long to be an abbreviation such as "Sept." or "Thurs." */
 const SENTENCE_END_PATTERN = /(?<=[a-z]{6}|\d|\dth| )\.(?!\d)|[!\n]/;
 
-function findRestrictingSentences(notes: string): string[] {
+export function findRestrictingSentences(notes: string): string[] {
   return normalizeText(notes)
     .replace(HARMLESS_PATTERN, ' ')
     .split(SENTENCE_END_PATTERN)
@@ -61,48 +57,4 @@ function findRestrictingSentences(notes: string): string[] {
 /** Whether free text could limit when a site is open. */
 export function hasScheduleRestriction(notes: string): boolean {
   return findRestrictingSentences(notes).length > 0;
-}
-
-function isHoliday(token: Token): boolean {
-  return (
-    token.kind === 'holiday' ||
-    (token.kind === 'dates' &&
-      token.ranges.every(
-        ({start, end = start}) =>
-          start.month === 7 && end.month === 7 && end.day <= 7,
-      ) &&
-      token.ranges[0].start.day === 4)
-  );
-}
-
-/** Summer meal sponsors write only "Memorial Day, July 4 & 5" for their days off. */
-function isHolidayList(tokens: Token[]): boolean {
-  return tokens.every(
-    token => isHoliday(token) || isKind(token, 'comma', 'break'),
-  );
-}
-
-/** Applies notes such as "Closed July 4". Any other restriction is unreadable. */
-export function applyNotes(schedule: Schedule, notes: string): Schedule {
-  const words = tokenize(findRestrictingSentences(notes).join('\n')).filter(
-    ({kind}) => kind !== 'remark',
-  );
-  assertReadable(
-    !words.some(({kind}) => kind === 'label'),
-    'The notes restrict one service',
-  );
-  const phrases: Token[] = isHolidayList(words)
-    ? [{kind: 'closed'}, ...words]
-    : mergeDayPhrases(resolveTimes(words));
-  const {tokens, exclusions, closures} = extractExclusions(phrases);
-  assertReadable(
-    tokens.every(token => isKind(token, 'break', 'comma', 'bracket')) &&
-      exclusions.length + closures.length > 0,
-    'The notes hold a restriction other than a closure',
-  );
-  return {
-    ...schedule,
-    slots: exclusions.reduce(applyExclusion, schedule.slots),
-    closures: [...schedule.closures, ...closures],
-  };
 }

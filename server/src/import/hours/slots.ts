@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {MINUTES_PER_DAY} from './clock-range.js';
 import {ALL_MONTHS} from './date-tokens.js';
 import type {Exclusion, OpeningRule, Slot} from './rules.js';
@@ -16,6 +17,16 @@ export function expandRule({days, times, months}: OpeningRule): Slot[] {
       service,
       months,
     })),
+  );
+}
+
+export function haveSameWeekdays(
+  first: DaySelection[],
+  second: DaySelection[],
+): boolean {
+  return isDeepStrictEqual(
+    new Set(first.map(({day}) => day)),
+    new Set(second.map(({day}) => day)),
   );
 }
 

@@ -1,12 +1,12 @@
 import {FIELD_LIMITS} from '../../resources/field-schemas.js';
 import {DATE_RULES} from './date-tokens.js';
-import {DAY_RULES, expandCompactDays} from './day-tokens.js';
+import {DAY_RULES, DAY_SOURCE, expandCompactDays} from './day-tokens.js';
 import {HOLIDAY_RULES} from './holidays.js';
-import {TIME_RULES} from './time-tokens.js';
+import {CLOCK_RANGE_SOURCE, TIME_RULES} from './time-tokens.js';
 import {isKind, type Token} from './tokens.js';
 import {assertReadable, UnreadableHoursError} from './unreadable-hours.js';
-import {WEEK_RULES} from './week-tokens.js';
-import {FILLER_RULE, PUNCTUATION_RULES, WORD_RULES} from './word-tokens.js';
+import {WEEK_RULES, WEEKS_SOURCE} from './week-tokens.js';
+import {FALLBACK_RULES, PUNCTUATION_RULES, WORD_RULES} from './word-tokens.js';
 
 /** The whitelist. The first rule that matches wins, so phrases precede their words. */
 const TOKEN_RULES = [
@@ -17,12 +17,17 @@ const TOKEN_RULES = [
   ...TIME_RULES,
   ...WEEK_RULES,
   ...DAY_RULES,
-  FILLER_RULE,
+  ...FALLBACK_RULES,
 ];
 
 /** "Every second Tuesday" and "every 3rd week" may be intervals, not weeks of the month. */
 const INTERVAL_PATTERN =
   /\b(?:every|each) (?:second(?![ ,]+(?:and|&|fourth))|(?:2nd|3rd|third|4th|fourth) (?:week|wk))/;
+/** Together, as in "Wed/Sat 10-12/2-4", these may pair each day with one range. */
+const SLASH_PATTERNS = [
+  `(?:${WEEKS_SOURCE} )?${DAY_SOURCE}`,
+  CLOCK_RANGE_SOURCE,
+].map(source => new RegExp(`/ ?${source}`));
 const SPANISH_DAY_PATTERN = /\b(?:lun|mie|jue|vie|sab|dom)\b/;
 
 /** Lower case, with one spelling of dashes, quotes, spaces, "a.m." and "24/7". */
@@ -35,12 +40,23 @@ export function normalizeText(text: string): string {
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, space => (/[\r\n]/.test(space) ? '\n' : ' '))
     .replace(/(?<![a-z])([ap])\. ?m\b\.?/g, '$1m')
-    .replace(/(?<=\d ?[ap]m)(?=[a-z])/g, ' ')
+    .replace(/\d ?[ap]m(?=[a-z])|\b[a-z]{3}(?=last\b)/g, '$& ')
     .replace(/(?<=\d ?[ap]m)\.(?= ?-| to )/g, '')
     .replace(/ de la (manana|tarde|noche)/g, (_match, period) =>
       period === 'manana' ? 'am' : 'pm',
     )
     .replace(/\b24 ?\/ ?7(?:\/365)?\b/g, 'daily 24 hours');
+}
+
+function assertSingleReading(text: string): void {
+  assertReadable(
+    text.includes('month') || !INTERVAL_PATTERN.test(text),
+    '"Every second" has two readings',
+  );
+  assertReadable(
+    !SLASH_PATTERNS.every(pattern => pattern.test(text)),
+    'Ranges may pair with days',
+  );
 }
 
 function matchRule(
@@ -69,10 +85,7 @@ export function tokenize(rawText: string): Token[] {
   if (SPANISH_DAY_PATTERN.test(text)) {
     text = text.replace(/\bmar\b/g, 'martes');
   }
-  assertReadable(
-    text.includes('month') || !INTERVAL_PATTERN.test(text),
-    '"Every second" has two readings',
-  );
+  assertSingleReading(text);
 
   const tokens: Token[] = [];
   for (let offset = 0; offset < text.length;) {

@@ -1,3 +1,4 @@
+import {DAY_SOURCE} from './day-tokens.js';
 import {buildListSource, expandRanges, splitList} from './lists.js';
 import {createTokenRule, type Token, type TokenRule} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
@@ -64,6 +65,15 @@ export const WEEK_RULES: TokenRule[] = [
     ([, list]) => [...readOrdinals(list), {kind: 'monthly'}],
   ),
   createTokenRule(WEEKS_SOURCE, ([list]) => readOrdinals(list)),
+  // "Wed (2,4)".
+  createTokenRule(
+    String.raw`(?<=${DAY_SOURCE} ?)\(([1-5](?: ?[,&] ?[1-5])*)\)`,
+    ([, list]) => [
+      {kind: 'bracket'},
+      ...readWeekNumbers(list),
+      {kind: 'bracket'},
+    ],
+  ),
   // OpenStreetMap's "[1,3]", "[1-3]" and "[-1]".
   createTokenRule(
     String.raw`\[((?:-1|[1-5](?:-[1-5])?)(?:, ?(?:-1|[1-5](?:-[1-5])?))*)\]`,

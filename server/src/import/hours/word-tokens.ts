@@ -37,6 +37,8 @@ const REMARK_SOURCE = [
   '(?:call )?for more info(?:rmation)?(?:,? (?:please )?call)?',
   // "July 4th holiday", unlike "Christmas holiday", is one day.
   String.raw`(?<=\d(?:th)?[ ,-]{1,3})(?:(?:for|due to) (?:the )?)?holiday`,
+  // OpenStreetMap's "17:00-18:00+" is open at least until 18:00.
+  String.raw`(?<=-\d\d:\d\d)\+`,
   'open to (?:all|everyone|anyone|the public|the community)',
   '(?:all(?: ages)?|everyone|anyone)(?: are| is)? welcome|todos son bienvenidos',
   '(?:walk|drive|pick|take|dine|carry)[ -]?(?:ins?|ups?|thru|through|out)|grab[ -](?:and|&|n)[ -]go|to[ -]go',
@@ -59,11 +61,14 @@ export const WORD_RULES: TokenRule[] = [
   createTokenRule(REMARK_SOURCE, () => [{kind: 'remark'}]),
 ];
 
-export const FILLER_RULE = createTokenRule(FILLER_SOURCE, () => []);
+/** These match the first word or character of phrases in other rules. */
+export const FALLBACK_RULES: TokenRule[] = [
+  createTokenRule(FILLER_SOURCE, () => []),
+  createTokenRule('[()"]', () => [{kind: 'bracket'}]),
+];
 
 export const PUNCTUATION_RULES: TokenRule[] = [
   createTokenRule('[ :@=-]', () => []),
   createTokenRule('[,&/]|and|y', () => [{kind: 'comma'}]),
   createTokenRule(String.raw`[;.!*\n•]|\|(?!\|)`, () => [{kind: 'break'}]),
-  createTokenRule('[()"]', () => [{kind: 'bracket'}]),
 ];
