@@ -19,6 +19,7 @@ export function TabNavigator() {
   const {t} = useTranslation();
   return (
     <Tabs.Navigator
+      backBehavior="fullHistory"
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}>
