@@ -3,6 +3,24 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new context would spend seconds of CPU time on address bar pages that a headless browser never shows.
+  'InitialWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats the features that make background requests or delay input.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Uses `CHROMIUM_PATH`, then a Chromium on `PATH`, then an installed Google Chrome. */
 export function getLaunchOptions(): LaunchOptions {
   const executablePath =
@@ -12,7 +30,10 @@ export function getLaunchOptions(): LaunchOptions {
     );
   return {
     ...(executablePath ? {executablePath} : {channel: 'chrome'}),
-    // WebGL on a machine with no GPU.
-    args: ['--enable-unsafe-swiftshader'],
+    args: [
+      // WebGL on a machine with no GPU.
+      '--enable-unsafe-swiftshader',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }

@@ -36,8 +36,9 @@ export function MapFrame({Basemap, ...mapProps}: Props) {
   );
   const calloutMarker = markers.find(({id}) => id === callout?.markerId);
 
-  function closeCalloutOnEscape({key}: KeyboardEvent) {
+  function closeCalloutOnEscape({key, currentTarget}: KeyboardEvent) {
     if (key === 'Escape' && callout) {
+      currentTarget.querySelector<HTMLElement>('[aria-current=true]')?.focus();
       onMapPress?.();
     }
   }

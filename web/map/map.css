@@ -101,8 +101,11 @@
   padding: 0 6px;
   font-size: 11px;
   line-height: 16px;
-  text-decoration: none;
-  outline-offset: 0;
+
+  a {
+    color: inherit;
+    outline-offset: 0;
+  }
 
   /* A card overlaps the bottom edge of a static map. */
   .map[inert] & {

@@ -1,27 +1,35 @@
 import {useTheme} from '../../../app/styles/useTheme';
 
-const STREET_CREDIT = {
-  text: 'Protomaps © OpenStreetMap contributors',
-  url: 'https://www.openstreetmap.org/copyright',
-};
-const OUTLINE_CREDIT = {
-  text: 'US Census Bureau © GeoNames',
-  url: 'https://www.geonames.org/',
-};
+const LINK_PROPS = {target: '_blank', rel: 'noreferrer'};
+
+const STREET_CREDIT = (
+  <>
+    Protomaps · ©{' '}
+    <a {...LINK_PROPS} href="https://www.openstreetmap.org/copyright">
+      OpenStreetMap
+    </a>{' '}
+    contributors
+  </>
+);
+
+const OUTLINE_CREDIT = (
+  <>
+    US Census Bureau · ©{' '}
+    <a {...LINK_PROPS} href="https://www.geonames.org/">
+      GeoNames
+    </a>
+  </>
+);
 
 type Props = {hasStreets: boolean};
 
 export function Attribution({hasStreets}: Props) {
   const {basemap, colors} = useTheme();
-  const {text, url} = hasStreets ? STREET_CREDIT : OUTLINE_CREDIT;
   return (
-    <a
+    <div
       className="map-attribution"
-      href={url}
-      target="_blank"
-      rel="noreferrer"
       style={{color: colors.textSecondary, background: basemap.land}}>
-      {text}
-    </a>
+      {hasStreets ? STREET_CREDIT : OUTLINE_CREDIT}
+    </div>
   );
 }

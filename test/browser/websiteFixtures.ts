@@ -1,0 +1,34 @@
+import type {Resource} from '../../app/common/resource';
+import {DAYTON, TEST_TIME} from '../factories';
+import {test as baseTest} from './fixtures';
+import {TEST_RESOURCES} from './support/testResources';
+import {WebsitePage} from './support/WebsitePage';
+
+type WorkerFixtures = {
+  resources: Record<keyof typeof TEST_RESOURCES, Resource>;
+};
+
+/** A first visit from `DAYTON` at `TEST_TIME`, with location granted and `TEST_RESOURCES` in the directory. */
+export const test = baseTest.extend<{website: WebsitePage}, WorkerFixtures>({
+  permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+  geolocation: {latitude: DAYTON.lat, longitude: DAYTON.lng},
+
+  resources: [
+    async ({server}, provide) => {
+      const [pantry, kitchen, school, truck] = await server.importResources(
+        Object.values(TEST_RESOURCES),
+      );
+      await provide({pantry, kitchen, school, truck});
+    },
+    {scope: 'worker', auto: true},
+  ],
+
+  async website({context, page}, provide) {
+    await context.clock.setSystemTime(TEST_TIME);
+    const website = new WebsitePage(page);
+    await website.interceptExternalUrls();
+    await provide(website);
+  },
+});
+
+export {expect, findAccessibilityViolations} from './fixtures';
