@@ -45,11 +45,21 @@ export function createTestMap() {
     );
   }
 
+  const getMarkers = (kind: string) =>
+    latestProps.markers.filter(marker => marker.kind === kind);
+
   return {
     MapView: (props: MapViewProps) =>
       props.isStatic ? null : <InteractiveMap {...props} />,
     getProps: () => latestProps,
+    getMarkers,
+    /** The names of the resources that have a marker of their own, in alphabetical order. */
+    getPinNames: () =>
+      getMarkers('resource')
+        .map(marker => marker.accessibilityLabel)
+        .sort(),
     panTo: (region: Region) =>
       act(async () => latestProps.onRegionChange?.(region)),
+    pressBackground: () => act(async () => latestProps.onMapPress?.()),
   };
 }

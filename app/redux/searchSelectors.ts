@@ -36,3 +36,8 @@ export function selectHasGeocodeFailed(state: State): boolean {
 export function selectHasLocationFailed(state: State): boolean {
   return state.search.notice?.kind === 'location';
 }
+
+/** True when only a typed address can start the first search. */
+export function selectNeedsSearchText(state: State): boolean {
+  return selectHasLocationFailed(state) && !state.search.search;
+}

@@ -1,6 +1,6 @@
 import type {components} from '../../services/api/schema.generated';
 
-const LEADING_NUMBER_PATTERN = /^(\d+)\S*\s+\D/;
+const LEADING_NUMBER_PATTERN = /^(\d+)\S*\s/;
 
 /** True when `text` is a street address of which only the ZIP code or the city was found. */
 export function isApproximateMatch(

@@ -15,9 +15,9 @@ export type ResourceGroup = Coordinates & {
 
 const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 68;
 
-/** At this zoom, only resources within about 12 m of each other form a group. */
+/** At this zoom, only resources within about 15 m of each other form a group. */
 const MAX_ZOOM = 19;
 
 /** Span of an expanded group, as a multiple of its radius. */

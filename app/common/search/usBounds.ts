@@ -49,6 +49,7 @@ const WESTERN_ALEUTIANS = buildRectangle(172, 51, 180, 53.5);
 const HAWAII = buildRectangle(-161, 18.5, -154.5, 22.5);
 const PUERTO_RICO_AND_VIRGIN_ISLANDS = buildRectangle(-68.1, 17.5, -64.5, 18.7);
 const GUAM_AND_NORTHERN_MARIANAS = buildRectangle(144.4, 13, 146.3, 20.7);
+const WAKE_ISLAND = buildRectangle(166.5, 19.2, 166.8, 19.4);
 const AMERICAN_SAMOA = buildRectangle(-171.2, -14.7, -168, -10.9);
 
 const US_OUTLINES = [
@@ -58,6 +59,7 @@ const US_OUTLINES = [
   HAWAII,
   PUERTO_RICO_AND_VIRGIN_ISLANDS,
   GUAM_AND_NORTHERN_MARIANAS,
+  WAKE_ISLAND,
   AMERICAN_SAMOA,
 ];
 

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import type {Resource} from '../../common/resource';
 import {toneColors, type Tone} from '../../styles/themes';
 import {radii, shadows, spacing} from '../../styles/tokens';
@@ -7,7 +7,7 @@ import {AppText} from '../../ui/AppText';
 import {Icon} from '../../ui/Icon';
 import {AudienceBadge} from '../resource/AudienceBadge';
 
-type Props = {
+type Props = Pick<ViewProps, 'onLayout'> & {
   resource: Resource;
   distanceText?: string;
   statusText: string;
@@ -21,15 +21,16 @@ export function CalloutBubble({
   statusText,
   statusTone,
   staleHint,
+  onLayout,
 }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.bubble}>
+    <View onLayout={onLayout} style={styles.bubble}>
       <View style={styles.content}>
         <AppText variant="subheading" numberOfLines={3}>
           {name}
         </AppText>
-        <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
           {distanceText && `${distanceText} · `}
           <AppText
             variant="detail"

@@ -1,4 +1,4 @@
-import {ScrollView} from 'react-native';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
@@ -12,9 +12,13 @@ import {useAnnouncement} from '../../ui/useAnnouncement';
 
 type Props = {text: string; onSelect: (completion: GeocodeResult) => void};
 
+/** The keyboard covers the lower part of the window without resizing it. */
+const MAX_HEIGHT_FRACTION = 0.37;
+
 export function CompletionList({text, onSelect}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const api = useApiClient();
   const [debouncedText] = useDebounce(text, COMPLETION_DELAY_MS);
   const {data: completions = []} = useQuery({
@@ -36,7 +40,7 @@ export function CompletionList({text, onSelect}: Props) {
     <ScrollView
       keyboardShouldPersistTaps="always"
       alwaysBounceVertical={false}
-      style={styles.list}
+      style={[styles.list, {maxHeight}]}
       contentContainerStyle={styles.content}>
       {completions.map(completion => (
         <ListRow

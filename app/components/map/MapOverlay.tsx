@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {spacing, TOUCH_TARGET_SIZE} from '../../styles/tokens';
 import {useEmptyResult} from '../nearby/useEmptyResult';
@@ -18,15 +18,17 @@ type Props = {
 export function MapOverlay({onShowList, onControlsHeightChange}: Props) {
   const {t} = useTranslation();
   const {status, resources} = useSearchResults();
+  const {width, height} = useWindowDimensions();
   const emptyResult = useEmptyResult();
   // These two states ask the user to move the map, so no card may cover it.
   const hasCard =
     emptyResult && status !== 'noSearch' && status !== 'zoomedOut';
+  const isCardBeside = hasCard && width > height;
   const count = resources.length;
 
   return (
     <View style={styles.overlay}>
-      <View style={styles.group}>
+      <View style={[styles.group, hasCard && styles.groupAboveCard]}>
         <SearchBanner isFloating />
         <MapStatus />
       </View>
@@ -34,9 +36,13 @@ export function MapOverlay({onShowList, onControlsHeightChange}: Props) {
         onLayout={event =>
           onControlsHeightChange(event.nativeEvent.layout.height)
         }
-        style={[styles.group, styles.bottomGroup]}>
+        style={[
+          styles.group,
+          styles.bottomGroup,
+          isCardBeside && styles.landscapeCardGroup,
+        ]}>
         <View style={styles.controls}>
-          <View style={styles.spacer} />
+          {!isCardBeside && <View style={styles.spacer} />}
           {!hasCard && (
             <ViewToggle
               icon="list-outline"
@@ -69,8 +75,12 @@ const styles = StyleSheet.create({
   group: {
     flexShrink: 1,
     gap: spacing.sm,
-    minHeight: TOUCH_TARGET_SIZE,
     pointerEvents: 'box-none',
+  },
+  groupAboveCard: {flexShrink: 0, maxHeight: '45%'},
+  landscapeCardGroup: {
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
   },
   bottomGroup: {
     minHeight: TOUCH_TARGET_SIZE + spacing.lg,

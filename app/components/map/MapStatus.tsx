@@ -39,6 +39,7 @@ export function MapStatus() {
   const isZoomedOut = useAppSelector(state =>
     exceedsSearchLimit(state.search.visibleRegion),
   );
+  const hasNotice = useAppSelector(state => state.search.notice !== undefined);
   const isUnsearched = useAppSelector(state =>
     showsUnsearchedArea(state.search, isTruncated),
   );
@@ -67,7 +68,8 @@ export function MapStatus() {
       />
     );
   }
-  return isZoomedOut ? (
+  // Before the first search, a notice already says what to do.
+  return isZoomedOut && !(hasNotice && status === 'noSearch') ? (
     <MapPill
       icon="add-circle-outline"
       label={t('nearby.empty.zoomedOut.title')}

@@ -2,14 +2,12 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {Resource} from '../../common/resource';
 import {describeStatus} from '../../common/schedule/statusFormat';
-import {joinParts} from '../../common/textFormat';
 import {useAppSelector} from '../../redux/hooks';
 import {selectFilters} from '../../redux/searchSelectors';
 import {useCurrentTime} from '../../services/useCurrentTime';
 import {spacing} from '../../styles/tokens';
 import {createStylesHook} from '../../styles/useTheme';
 import {AppText} from '../../ui/AppText';
-import {Icon} from '../../ui/Icon';
 import {ResourceTypeTile} from '../../ui/ResourceTypeTile';
 import {Touchable} from '../../ui/Touchable';
 import {AudienceBadge} from '../resource/AudienceBadge';
@@ -33,11 +31,13 @@ export function OpeningNextRow({resource}: Props) {
           {resource.name}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {joinParts([detail, distanceText])}
+          {detail}
         </AppText>
         {resource.audience && <AudienceBadge audience={resource.audience} />}
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <AppText variant="detail" weight="semiBold" color="textSecondary">
+        {distanceText}
+      </AppText>
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import {
   getExpansionSpanKm,
   type ResourceGroup,
 } from '../../common/search/clustering';
-import {buildRegion, getRegionWithTopMargin} from '../../common/search/region';
+import {buildRegion} from '../../common/search/region';
 import {useAppSelector, useAppStore} from '../../redux/hooks';
 import {searchActions} from '../../redux/searchSlice';
 import {selectUnit} from '../../redux/settingsSlice';
@@ -14,6 +14,7 @@ import {createStylesHook} from '../../styles/useTheme';
 import {useOpenResource} from '../resource/useOpenResource';
 import {SharedPositionSheet} from './SharedPositionSheet';
 import {useCallout} from './useCallout';
+import {useCalloutReveal} from './useCalloutReveal';
 import {useMarkers} from './useMarkers';
 import {useSearchResults} from './useSearchResults';
 
@@ -24,10 +25,6 @@ type Props = {
   topInset: number;
   bottomInset: number;
 };
-
-/** Points that a callout needs above the center of its marker. */
-const CALLOUT_CLEARANCE = 150;
-const MAX_TOP_MARGIN_FRACTION = 0.75;
 
 export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
   const styles = useStyles();
@@ -49,7 +46,8 @@ export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
     resources,
     activeResource,
   );
-  const callout = useCallout(activeResource, activeMarkerId);
+  const revealCallout = useCalloutReveal(activeResource, topInset, bottomInset);
+  const callout = useCallout(activeResource, activeMarkerId, revealCallout);
   const [sharedGroup, setSharedGroup] = useState<ResourceGroup>();
 
   function reportSize({
@@ -69,33 +67,18 @@ export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
     dispatch(searchActions.cameraMoved(buildRegion(group, spanKm, mapSize)));
   }
 
-  function showCallout(resource: Resource) {
-    dispatch(
-      searchActions.selectionChanged({resourceId: resource.id, source: 'map'}),
-    );
-    const {visibleRegion, mapSize} = getState().search;
-    const region =
-      mapSize &&
-      getRegionWithTopMargin(
-        visibleRegion,
-        resource,
-        Math.min(
-          (topInset + CALLOUT_CLEARANCE) / mapSize.height,
-          MAX_TOP_MARGIN_FRACTION,
-        ),
-      );
-    if (region) {
-      dispatch(searchActions.cameraMoved(region));
-    }
-  }
-
   function handleMarkerPress(markerId: string) {
     Keyboard.dismiss();
     const group = groups.find(({id}) => id === markerId);
     if (group?.isExpandable) {
       expandGroup(group);
     } else if (group?.resources.length === 1) {
-      showCallout(group.resources[0]);
+      dispatch(
+        searchActions.selectionChanged({
+          resourceId: group.resources[0].id,
+          source: 'map',
+        }),
+      );
     } else {
       setSharedGroup(group);
     }

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDebouncedCallback} from 'use-debounce';
@@ -8,7 +8,7 @@ import {
   MIN_COMPLETION_TEXT_LENGTH,
 } from '../../config/search';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {selectHasLocationFailed} from '../../redux/searchSelectors';
+import {selectNeedsSearchText} from '../../redux/searchSelectors';
 import {searchActions} from '../../redux/searchSlice';
 import {searchByText} from '../../redux/searchThunks';
 import type {GeocodeResult} from '../../services/api/apiTypes';
@@ -33,19 +33,21 @@ type Props = {isFloating: boolean};
 /** Time for the focus to move from the input to a completion without closing the completions. */
 const BLUR_DELAY_MS = 250;
 
+/** A placeholder cannot wrap. */
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
+
 export function SearchField({isFloating}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
+  const {width, fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {MapView} = useDeviceServices();
   const isMapVisible = (useIsWideLayout() && MapView !== null) || isFloating;
   const inputRef = useRef<TextInput>(null);
   const text = useAppSelector(state => state.search.text);
-  const needsText = useAppSelector(
-    state => selectHasLocationFailed(state) && !state.search.search,
-  );
+  const needsText = useAppSelector(selectNeedsSearchText);
   const [isEditing, setIsEditing] = useState(false);
   const stopEditingLater = useDebouncedCallback(
     () => setIsEditing(false),
@@ -99,7 +101,11 @@ export function SearchField({isFloating}: Props) {
           ref={inputRef}
           role="searchbox"
           aria-label={t('map.search.label')}
-          placeholder={t('map.search.label')}
+          placeholder={t(
+            width / fontScale < MIN_WIDTH_FOR_FULL_LABEL
+              ? 'map.search.shortLabel'
+              : 'map.search.label',
+          )}
           placeholderTextColor={colors.textSecondary}
           value={text}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
@@ -107,7 +113,6 @@ export function SearchField({isFloating}: Props) {
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          selectTextOnFocus
           onChangeText={changeText}
           onSubmitEditing={submitText}
           onKeyPress={({nativeEvent}) =>

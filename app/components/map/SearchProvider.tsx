@@ -47,13 +47,16 @@ export function SearchProvider({children}: PropsWithChildren) {
       matches.length > 0
         ? matches
         : filterBySchedule(candidates, filters, timeMs);
+    const isEmpty = resources.length === 0;
     return {
       resources,
-      openingNext:
-        resources.length > 0
-          ? []
-          : listOpeningNext(candidates, filters.categories, timeMs),
-      withUnknownHours: listWithUnknownHours(candidates, filters.categories),
+      openingNext: isEmpty
+        ? listOpeningNext(candidates, filters.categories, timeMs)
+        : [],
+      withUnknownHours:
+        isEmpty || filters.date
+          ? listWithUnknownHours(candidates, filters.categories)
+          : [],
     };
   }, [filters, hasUnscheduled, matches, timeMs, unscheduled.resources]);
 

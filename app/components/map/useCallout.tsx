@@ -1,3 +1,4 @@
+import type {ViewProps} from 'react-native';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {formatDistance, getDistanceKm} from '../../common/distance';
@@ -28,6 +29,7 @@ function formatStatus(
 export function useCallout(
   resource: Resource | undefined,
   markerId: string | undefined,
+  onLayout: ViewProps['onLayout'],
 ): MapCallout | undefined {
   const {t} = useTranslation();
   const timeMs = useCurrentTime();
@@ -60,11 +62,13 @@ export function useCallout(
     ),
     content: (
       <CalloutBubble
+        key={resource.id}
         resource={resource}
         distanceText={distanceText}
         statusText={statusText}
         statusTone={status.tone}
         staleHint={staleHint}
+        onLayout={onLayout}
       />
     ),
   };

@@ -12,6 +12,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectSavedResources} from '../../redux/savedSlice';
 import {selectHasGeocodeFailed} from '../../redux/searchSelectors';
 import {selectSearchCenter} from '../../redux/searchSlice';
+import {hasQueryFailed} from '../../services/api/hasQueryFailed';
 import {useIsOnline} from '../../services/useIsOnline';
 import {useSearchQueryOptions} from './useSearchQueryOptions';
 
@@ -37,10 +38,8 @@ export function useResourceSearch(filters: Filters, isEnabled = true) {
   });
 
   const hasReply = query.dataUpdatedAt > 0;
-  // A query without data clears its error during each new attempt.
-  const hasFailed = query.isError || (!hasReply && query.errorUpdateCount > 0);
   const isOffline =
-    !isOnline || hasGeocodeFailed || (query.isEnabled && hasFailed);
+    !isOnline || hasGeocodeFailed || (query.isEnabled && hasQueryFailed(query));
   const reply = query.isEnabled ? query.data : undefined;
 
   const resources = useMemo(() => {

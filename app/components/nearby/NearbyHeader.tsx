@@ -5,6 +5,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectFilters} from '../../redux/searchSelectors';
 import {spacing} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
+import {Banner} from '../../ui/Banner';
 import {Card} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
 import {HandoutButton} from '../handout/HandoutButton';
@@ -34,6 +35,10 @@ export function NearbyHeader() {
           subtitle={t('nearby.locatingHint')}
         />
       );
+    }
+    if (emptyResult && status === 'nothingOpen') {
+      // The rows that follow are the answer, so they stay above the fold.
+      return <Banner tone="accent" {...emptyResult} />;
     }
     if (emptyResult) {
       return (

@@ -30,7 +30,7 @@ export function NearbyList({onShowMap}: Props) {
   const insets = useSafeAreaInsets();
   const isBesideMap = useDeviceServices().MapView !== null && !onShowMap;
   const results = useSearchResults();
-  const {status, resources, refetch} = results;
+  const {status, refetch} = results;
   const items = buildListItems(t, results);
   const scrollingProps = useListScrolling(items, isBesideMap);
   const refreshProps = usePullToRefresh(async () => refetch?.());
@@ -65,7 +65,7 @@ export function NearbyList({onShowMap}: Props) {
         ListEmptyComponent={
           status === 'loading' || status === 'locating' ? SkeletonList : null
         }
-        ListFooterComponent={resources.length > 0 ? NextSteps : null}
+        ListFooterComponent={items.length > 0 ? NextSteps : null}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
 

@@ -1,6 +1,7 @@
 export const map = {
   search: {
     label: 'Address, city or ZIP code',
+    shortLabel: 'Address or ZIP',
     clear: 'Clear search',
     completionCount_one: '{{count}} matching place',
     completionCount_other: '{{count}} matching places',

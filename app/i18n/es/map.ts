@@ -3,6 +3,8 @@ import type {Translations} from '../en';
 export const map: Translations['map'] = {
   search: {
     label: 'Dirección, ciudad o código postal',
+
+    shortLabel: 'Dirección o ZIP',
     clear: 'Borrar búsqueda',
     completionCount_one: '{{count}} lugar coincide',
     completionCount_other: '{{count}} lugares coinciden',

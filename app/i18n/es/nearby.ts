@@ -53,7 +53,7 @@ export const nearby: Translations['nearby'] = {
         'Escribe una dirección, ciudad o código postal para ver comida gratis cerca.',
     },
     zoomedOut: {
-      title: 'Acerca el mapa para ver sitios de comida',
+      title: 'Acerca el mapa para ver sitios',
       message: 'O escribe una dirección, ciudad o código postal.',
     },
     outsideUs: {
@@ -83,7 +83,7 @@ export const nearby: Translations['nearby'] = {
     atLimit:
       'Buscamos a {{radius}} a la redonda. Llama para preguntar por comida cerca de ti. La llamada es gratis.',
   },
-  widen: 'Buscar en una zona más amplia',
+  widen: 'Ampliar la búsqueda',
   widenToLimit: 'Buscar hasta {{radius}}',
   returnToResults: 'Volver a mis resultados',
 };
