@@ -58,6 +58,7 @@ export const resourceForm = {
     addSeason: 'Add a season',
     addClosure: 'Add closed days',
   },
+  otherType: 'Other',
   everyone: 'Everyone',
   moreLanguages: 'More languages',
   remove: 'Remove',

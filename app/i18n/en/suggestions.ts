@@ -41,7 +41,7 @@ export const suggestions = {
         'Change a detail, mark the site as closed or not free, or write a note.',
     },
     invalid: {
-      title: 'We couldn’t accept this as it is',
+      title: 'Something needs fixing',
       message: 'Your draft is saved. Check its details, then send it again.',
     },
     rateLimited: {
@@ -84,7 +84,7 @@ export const suggestions = {
     delete: 'Delete',
     emptyTitle: 'No suggestions yet',
     emptyMessage:
-      'See something wrong? Open the site and choose “Suggest an Edit”. You can follow it here.',
+      'See something wrong? Open the site and choose “Suggest an Edit”.',
     offlineMessage:
       'We’ll send drafts and check for updates when you’re back online.',
   },

@@ -61,6 +61,7 @@ export const resourceForm: Translations['resourceForm'] = {
     addSeason: 'Agregar una temporada',
     addClosure: 'Agregar días de cierre',
   },
+  otherType: 'Otro',
   everyone: 'Para todos',
   moreLanguages: 'Más idiomas',
   remove: 'Quitar',

@@ -43,7 +43,7 @@ export const suggestions: Translations['suggestions'] = {
         'Cambia un dato, indica que el sitio cerró o no es gratis, o escribe una nota.',
     },
     invalid: {
-      title: 'No pudimos recibirla así',
+      title: 'Hay algo que corregir',
       message:
         'Tu borrador está guardado. Revisa los datos y envíalo de nuevo.',
     },
@@ -86,8 +86,7 @@ export const suggestions: Translations['suggestions'] = {
     edit: 'Editar',
     delete: 'Eliminar',
     emptyTitle: 'Aún no tienes sugerencias',
-    emptyMessage:
-      '¿Viste un error? Abre el sitio y elige “Sugerir un cambio”. Aquí verás cómo va.',
+    emptyMessage: '¿Viste un error? Abre el sitio y elige “Sugerir un cambio”.',
     offlineMessage:
       'Enviaremos tus borradores y buscaremos novedades cuando vuelva la conexión.',
   },

@@ -34,7 +34,6 @@ export function EditorPanel({itemLabel, onRemove, children}: Props) {
 
 const useStyles = createStylesHook(({colors}) => ({
   panel: {
-    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     borderRadius: radii.button,

@@ -79,7 +79,7 @@ export function HoursField() {
 
 const useStyles = createStylesHook(({colors}) => ({
   day: {borderBottomWidth: 1, borderBottomColor: colors.divider},
-  openDay: {paddingBottom: spacing.sm},
+  openDay: {paddingBottom: spacing.xs},
   dayHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -44,7 +44,7 @@ export function IntervalRow({
   const itemLabel = joinParts([dayLabel, times, recurrenceLabel], ', ');
   const isEditorVisible = isExpanded || Boolean(findIntervalError(interval));
   return (
-    <View>
+    <View style={styles.interval}>
       <Touchable
         aria-label={itemLabel}
         aria-expanded={isEditorVisible}
@@ -73,16 +73,19 @@ export function IntervalRow({
 }
 
 const useStyles = createStylesHook(({colors}) => ({
+  interval: {
+    marginBottom: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.background,
+  },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: TOUCH_TARGET_SIZE,
-    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    backgroundColor: colors.background,
+    borderRadius: radii.button,
   },
   summaryText: {flex: 1},
 }));

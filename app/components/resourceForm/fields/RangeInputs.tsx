@@ -1,5 +1,5 @@
 import type {ComponentType} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {TimeInputProps} from '../../../services/device/deviceServices';
 import {spacing} from '../../../styles/tokens';
 import {FieldError} from '../../../ui/FieldError';
@@ -18,19 +18,14 @@ type Props = {
   errorMessage?: string;
 };
 
-/** Points that a date or a time needs at the default text size. The inputs stack when two do not fit. */
-const MIN_INPUT_WIDTH = 140;
-
-/** The two pickers of a time range or a date range. */
+/** The two pickers of a time range or a date range. They stack when their text does not fit in one row. */
 export function RangeInputs({Input, start, end, errorMessage}: Props) {
-  const flexBasis = MIN_INPUT_WIDTH * useWindowDimensions().fontScale;
-
   function renderEndpoint(
     {label, ...inputProps}: Endpoint,
     hasError?: boolean,
   ) {
     return (
-      <View style={[styles.endpoint, {flexBasis}]}>
+      <View style={styles.endpoint}>
         <FieldLabel label={label} />
         <Input {...inputProps} accessibilityLabel={label} hasError={hasError} />
       </View>
@@ -49,7 +44,7 @@ export function RangeInputs({Input, start, end, errorMessage}: Props) {
 }
 
 const styles = StyleSheet.create({
-  range: {gap: spacing.sm},
+  range: {gap: spacing.sm, marginBottom: spacing.xs},
   endpoints: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  endpoint: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
+  endpoint: {flexGrow: 1, flexShrink: 1, minWidth: '45%', gap: spacing.xs},
 });

@@ -17,7 +17,11 @@ export function TypeField() {
             key={type}
             role="radio"
             icon={resourceTypeIcons[type]}
-            label={t(`vocabulary.types.${type}`)}
+            label={t(
+              type === 'other'
+                ? 'resourceForm.otherType'
+                : `vocabulary.types.${type}`,
+            )}
             isSelected={type === value}
             onPress={() => setValue(type)}
           />

@@ -90,7 +90,7 @@ export function SuggestionForm({resource, draft}: SuggestionFormOptions) {
 }
 
 const styles = StyleSheet.create({
-  container: {padding: spacing.lg},
+  container: {padding: spacing.lg, paddingTop: spacing.md},
   content: {gap: spacing.md},
   submitButton: {flexGrow: 1},
   locked: {pointerEvents: 'none'},

@@ -1,7 +1,8 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {Resource} from '../../../common/resource';
 import type {ResourceChanges} from '../../../services/api/apiTypes';
+import {spacing} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import {
   formatFieldLabel,
@@ -38,16 +39,20 @@ export function FieldChange({name, original, changes}: Props) {
     );
   }
   return (
-    <AppText>
-      {field}:{' '}
-      <AppText color="textSecondary" style={styles.removed}>
-        {removedText}
+    <View accessible style={styles.change}>
+      <AppText style={styles.part}>
+        {field}:{' '}
+        <AppText color="textSecondary" style={styles.removed}>
+          {removedText}
+        </AppText>
       </AppText>
-      {` → ${addedText}`}
-    </AppText>
+      <AppText style={styles.part}>→ {addedText}</AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  change: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  part: {flexShrink: 1},
   removed: {textDecorationLine: 'line-through'},
 });
