@@ -46,7 +46,7 @@ const COLUMNS_BY_LOWER_CASE = new Map(
 );
 
 function findColumn(name: string): CsvColumn | undefined {
-  return COLUMNS_BY_LOWER_CASE.get(name.trim().toLowerCase());
+  return COLUMNS_BY_LOWER_CASE.get(name.toLowerCase().replace(/[\W_]/g, ''));
 }
 
 /** Invalid JSON stays text, for validation to report under its field's name. */

@@ -45,16 +45,25 @@ export function toHsdsSchedules({
   season,
   closures = [],
 }: Resource) {
-  const closureNotes = closures.map(
-    ({startDate, endDate}) => `Closed ${startDate} to ${endDate}.`,
-  );
-  const validity = {valid_from: season?.startDate, valid_to: season?.endDate};
-  if (hours.length > 0) {
-    const notes = [hoursNote, ...closureNotes].filter(Boolean).join('\n');
-    return hours.map(interval => ({...validity, ...toRule(interval), notes}));
+  const notes = closures
+    .map(
+      ({startDate, endDate}) =>
+        `Closed ${[...new Set([startDate, endDate])].join(' to ')}.`,
+    )
+    .join('\n');
+  const shared = {
+    valid_from: season?.startDate,
+    valid_to: season?.endDate,
+    notes,
+  };
+  if (hours.length === 0) {
+    return hoursNote || season || notes
+      ? [{...shared, description: hoursNote}]
+      : [];
   }
-  const notes = closureNotes.join('\n');
-  return hoursNote || season || notes
-    ? [{...validity, description: hoursNote, notes}]
-    : [];
+  return hours.map(interval => ({
+    ...shared,
+    description: hoursNote,
+    ...toRule(interval),
+  }));
 }

@@ -1,6 +1,10 @@
+import {groupByKeys} from '../geocoding/group-by-keys.js';
 import {FIELD_LIMITS} from '../resources/field-schemas.js';
 import {isSameJson} from '../resources/resource-fields.js';
-import type {ResourceFields} from '../resources/resource-schemas.js';
+import type {
+  HoursInterval,
+  ResourceFields,
+} from '../resources/resource-schemas.js';
 import {truncateText} from './normalize/text.js';
 
 export interface Schedule extends Pick<
@@ -16,6 +20,29 @@ function joinNotes(notes: (string | undefined)[]): string | undefined {
   return (
     truncateText([...lines].join('\n'), FIELD_LIMITS.hoursNote) || undefined
   );
+}
+
+/** Joins intervals that differ only in their weeks, in order of day and time. */
+function mergeIntervals(intervals: HoursInterval[]): HoursInterval[] {
+  const groups = groupByKeys(
+    intervals,
+    ({day, open, close, months, date, service}) => [
+      [day, open, close, months, date, service].join('|'),
+    ],
+  );
+  return [...groups]
+    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))
+    .map(([, group]) => {
+      const weeks = new Set(
+        group.flatMap(({weeksOfMonth = []}) => weeksOfMonth),
+      );
+      return (
+        group.find(({weeksOfMonth}) => !weeksOfMonth) ?? {
+          ...group[0],
+          weeksOfMonth: [...weeks],
+        }
+      );
+    });
 }
 
 /** Makes the hours unknown, because `qualifiers` restrict them in a way that is not understood. */
@@ -41,10 +68,7 @@ export function combineSchedules(allSchedules: Schedule[]): Schedule {
     return schedules[0] ?? allSchedules[0] ?? {hours: []};
   }
   const [{season, closures}] = schedules;
-  const intervals = schedules.flatMap(schedule => schedule.hours);
-  const hours = [
-    ...new Map(intervals.map(item => [JSON.stringify(item), item])).values(),
-  ];
+  const hours = mergeIntervals(schedules.flatMap(schedule => schedule.hours));
   const hoursText = joinNotes(
     schedules.map(part =>
       part.hours.length > 0 ? part.hoursText : part.hoursNote,

@@ -51,7 +51,7 @@ function storeSites(
     const plan = isStale ? buildPlan(stores, report) : earlyPlan;
     if (isMassClosure(plan) && !confirmClosures) {
       throw new ImportError(
-        `The file would close ${plan.closedCount} of the ${plan.earlierRowCount} sites of source "${stores.sourceName}", so nothing was imported. If the file is complete, pass --confirm-closures.`,
+        `The file would close ${plan.closedCount} of the ${plan.earlierRowCount} sites of source "${stores.sourceName}", so nothing was imported. If the file is complete, confirm the closures (--confirm-closures).`,
       );
     }
     applyPlan(plan, stores, time, onProgress);
@@ -94,7 +94,7 @@ export async function importResources(
       report.skippedRows.some(({code}) => code === 'missing_date');
     if (lacksDates) {
       throw new ImportError(
-        'No row says when it was checked or updated. Pass --verified-date with the date on which the list was published.',
+        'No row says when it was checked or updated. Give the date on which the list was published (--verified-date).',
       );
     }
     const stores = {

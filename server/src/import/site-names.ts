@@ -33,17 +33,32 @@ function listDistinctiveWords(name: string): string[] {
   return [...new Set(words)];
 }
 
+/** Names with different numbers, such as "Stop 1" and "Stop 2", share nothing. */
+function compareNames(...names: string[]) {
+  const [shorter, longer] = names
+    .map(listDistinctiveWords)
+    .sort((first, second) => first.length - second.length);
+  const unsharedWords = shorter.filter(word => !longer.includes(word));
+  const sharedCount = unsharedWords.some(word => /^\d{1,3}$/.test(word))
+    ? 0
+    : shorter.length - unsharedWords.length;
+  return {
+    sharedCount,
+    shorterCount: shorter.length,
+    longerCount: longer.length,
+  };
+}
+
+export function haveCommonWord(first: string, second: string): boolean {
+  return compareNames(first, second).sharedCount > 0;
+}
+
 /** Whether one name abridges the other, as "St. Mary's Pantry" does "Saint Mary Catholic Church". */
 export function areSimilarNames(first: string, second: string): boolean {
-  const [shorter, longer] = [first, second]
-    .map(listDistinctiveWords)
-    .sort((left, right) => left.length - right.length);
-  const unsharedWords = shorter.filter(word => !longer.includes(word));
-  const sharedCount = shorter.length - unsharedWords.length;
+  const {sharedCount, shorterCount, longerCount} = compareNames(first, second);
   return (
     sharedCount > 0 &&
-    !unsharedWords.some(word => /\d/.test(word)) &&
-    (unsharedWords.length === 0 ||
-      sharedCount / longer.length >= MIN_SHARED_WORD_RATIO)
+    (sharedCount === shorterCount ||
+      sharedCount / longerCount >= MIN_SHARED_WORD_RATIO)
   );
 }

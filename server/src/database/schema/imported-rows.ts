@@ -13,6 +13,7 @@ export const importedRows = sqliteTable(
     resourceId: text('resource_id')
       .notNull()
       .references(() => resources.id),
+    /** Empty for a moderator's own listing. */
     sourceName: text('source_name').notNull(),
     /** Differs from `sourceName` for a row that was restored from an export. */
     creditedName: text('credited_name'),

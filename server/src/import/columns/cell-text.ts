@@ -1,9 +1,10 @@
 import {compile} from 'html-to-text';
 
 const HTML_PATTERN =
-  /<(\/?(p|br|b|i|a|em|strong|div|span|ul|li|table|h\d)\b|!--)|&(#x?[\da-f]+|amp|nbsp|quot|apos|[lr][sd]quo|[nm]dash);/i;
+  /<(\/?(p|br|b|i|u|a|em|strong|sup|font|div|span|ul|li|table|h\d)\b|!--)|&(#x?[\da-f]+|amp|nbsp|quot|apos|[lr][sd]quo|[nm]dash);/i;
 /** Control and format characters, and the mark of a byte lost in an earlier export. */
 const INVISIBLE_PATTERN = /[^\S\n]|[^\P{Cc}\n]|[\u200b\ufffd]/gu;
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const PLACEHOLDER_PATTERN =
   /^([-–—.]+|#?n\/?a|nan|<?null>?|\(?none\)?|none (provided|listed)|not (available|provided|listed|applicable))$/i;
 const YES_PATTERN = /^(y|yes|true|1|x|si|sí|✓|✔)$/i;
@@ -27,6 +28,7 @@ const convertHtml = compile({
 export function cleanCell(rawText: string): string {
   const text = (HTML_PATTERN.test(rawText) ? convertHtml(rawText) : rawText)
     .normalize()
+    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(/[\r\v]/g, '\n')
     .replace(INVISIBLE_PATTERN, ' ')
     .replace(/\s{2,}/g, gap => (gap.includes('\n') ? '\n' : ' '))

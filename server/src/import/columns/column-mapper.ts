@@ -47,19 +47,25 @@ function toLabel(name: string): string {
   return splitColumnName(name).join(' ');
 }
 
+function matchColumn(name: string): Partial<Column> | undefined {
+  const schedule = matchScheduleColumn(splitColumnName(name));
+  return matchColumnName(name) ?? (schedule && {schedule});
+}
+
 function recognizeColumn(name: string): Column {
-  const label = toLabel(name);
-  if (PRIVATE_COLUMN_PATTERN.test(`${label} ${name.toLowerCase()}`)) {
+  const nameWithoutRemark = name.replace(/\([^()]*\)/, '');
+  // Users may see the label, so it leaves out the parents in a JSON path.
+  const label = toLabel(nameWithoutRemark.replace(/^.*\.(?=[a-z])/i, ''));
+  if (PRIVATE_COLUMN_PATTERN.test(toLabel(name))) {
     return {label, rank: LAST_RANK, isExcluded: true};
   }
-  const schedule = matchScheduleColumn(label.split(' '));
   return {
     label,
     rank: LAST_RANK,
     flagRule: FLAG_RULES.find(({pattern}) => pattern.test(label)),
     isProgram: PROGRAM_COLUMN_PATTERN.test(label),
-    ...(matchColumnName(name) ??
-      (schedule && {schedule}) ??
+    ...(matchColumn(name) ??
+      matchColumn(nameWithoutRemark) ??
       TEXT_RULES.find(({pattern}) => pattern.test(label))),
   };
 }
@@ -109,7 +115,7 @@ export function createColumnMapper(columnMap: ColumnMap = {}) {
     const column = recognizeColumn(name);
     const target = JSON.stringify(column.field ?? column.schedule);
     return (
-      mappedColumns.get(column.label) ??
+      mappedColumns.get(toLabel(name)) ??
       (mappedTargets.has(target) ? {...column, isExcluded: true} : column)
     );
   }

@@ -80,6 +80,8 @@ export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];
 const MODIFIERS =
   'site|agency|program|pantry|food|location|facility|organization|org|partner|provider|physical|shipping|distribution|dist|public|main|primary|final|geo|google|gps|coordinates|position';
 const MODIFIER_PATTERN = new RegExp(`^(${MODIFIERS})+|(${MODIFIERS})$`, 'g');
+const SCHEDULE_TERM_PATTERN =
+  /(sun|mon|tues|wednes|thurs|fri|satur|week)?days?|hours|weeks?|times?|month|of|operation|open|close|start|end|breakfast|lunch|dinner|supper|snack|am|pm|pantry|meal/g;
 const MODIFIED_RANK = 100;
 const TRUNCATED_RANK = 200;
 /** Shapefiles cut column names to this length. */
@@ -93,14 +95,20 @@ const MATCHES_BY_NAME = new Map(
   ),
 );
 
-/** "siteAddress2" and "SITE_ADDRESS_2" are both `site address 2`. A remark in parentheses is left out. */
+/** Splits a word such as "daysofoperation" that consists of schedule terms. */
+function splitCompound(word: string): string[] {
+  const terms = word.match(SCHEDULE_TERM_PATTERN) ?? [];
+  return terms.join('') === word ? terms : [word];
+}
+
+/** "siteAddress2" and "SITE_ADDRESS_2" are both `site address 2`. */
 export function splitColumnName(column: string): string[] {
   const text = column
     .normalize('NFKD')
-    .replace(/\p{M}|(?<=\w ?)\((?!am|pm)[^()]*\)/giu, '')
+    .replace(/\p{M}/gu, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase();
-  return text.match(/[a-z]+|\d+/g) ?? [];
+  return (text.match(/[a-z]+|\d+/g) ?? []).flatMap(splitCompound);
 }
 
 function findTruncatedMatch(prefix: string): FieldMatch | undefined {

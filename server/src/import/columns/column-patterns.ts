@@ -28,7 +28,7 @@ export const FLAG_RULES: FlagRule[] = [
   },
   {
     pattern:
-      /^(is |currently )?(active|open|operating|published)( site| record| y n)?$/,
+      /^(is |currently )?(active|open|operating|published)( site| record)?$/,
     field: 'status',
     negation: 'Not',
   },
@@ -47,7 +47,7 @@ export const FLAG_RULES: FlagRule[] = [
       /\b(appointments?|appt|seasonal|monthly|varied|varies|irregular)\b/,
     field: 'qualifier',
   },
-  {pattern: /\bclosed (on )?holidays\b/, field: 'notes'},
+  {pattern: /\bclosed (on )?\w+days?\b|day closed\b/, field: 'notes'},
   {pattern: /\b(inactive|closed|closure|deleted|archived)\b/, field: 'status'},
   {pattern: /^(is )?(private|confidential|hidden)$/, field: 'access'},
   {pattern: /^(charges? )?(a )?fees?( charged| required)?$/, field: 'fee'},
@@ -60,8 +60,15 @@ export const PROGRAM_COLUMN_PATTERN =
 
 export const TEXT_RULES: TextRule[] = [
   {
+    // Not statistics or limits, such as "Visit Frequency" or "Pounds per Week".
     pattern:
-      /\b(season|seasonal|months|dates|closed|closures?|exceptions?|appointments?|appt)\b/,
+      /^(?!.*\b(per|visits?|clients?|total|average|updated?)\b).*\b(frequency|weeks?|month|(sun|mon|tues|wednes|thurs|fri|satur)days?)\b/,
+    field: 'qualifier',
+    isLabelled: true,
+  },
+  {
+    pattern:
+      /\b(season|seasonal|months|dates|closed|closures?|exceptions?|appointments?|appt|(summer|winter|holiday|special|temporary) (hours|schedule))\b/,
     field: 'qualifier',
     isLabelled: true,
   },

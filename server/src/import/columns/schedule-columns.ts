@@ -47,9 +47,10 @@ const ROLE_PATTERNS: [ScheduleColumn['role'], RegExp][] = [
   ['hours', /\b(time|hour|when)\b/],
 ];
 
+const PARENT_KEY_PATTERN = /^(hours|schedule) (?=\w+ (day|open)$)/;
 const SLOT_PATTERN = /^(\d{1,3}|am|pm)$/;
 const FILLER_PATTERN =
-  /^(of|the|and|s|how|month|operation|operations|operating|operational|service|serving|served|distribution|event|site|program|food|public|business|standard|normal|regular|available|text|orig|final)$/;
+  /^(of|the|and|s|how|month|o|op|ope|oper\w*|wee|service|serving|served|distribution|event|site|program|food|public|business|standard|normal|regular|available|text|orig|final)$/;
 
 function findMatch<Value>(patterns: [Value, RegExp][], text: string) {
   return patterns.find(([, pattern]) => pattern.test(text))?.[0];
@@ -73,7 +74,8 @@ export function matchScheduleColumn(
   if (!words.every(isScheduleWord)) {
     return undefined;
   }
-  const label = words.join(' ');
+  // In a JSON path such as hours.monday.open, the last key gives the role.
+  const label = words.join(' ').replace(PARENT_KEY_PATTERN, '');
   const weekdayIndex = WEEKDAY_PATTERNS.findIndex(pattern =>
     words.some(word => pattern.test(word)),
   );

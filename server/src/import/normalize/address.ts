@@ -40,16 +40,28 @@ function findAddressText(row: MappedRow): string {
     .join(', ');
 }
 
-/** Beside a city column, the cell is split only if it repeats more than the street. */
-function splitAddressText(text: string, city: string): Address {
-  const address = parseAddress(text);
-  const isStreetOnly =
-    city !== '' &&
-    !(address.city && (address.state || address.zip)) &&
-    !text.toLowerCase().endsWith(`, ${city.toLowerCase()}`);
-  return isStreetOnly
-    ? {line1: text.replaceAll('\n', ', '), city: '', state: '', zip: ''}
-    : address;
+function removeSuffix(text: string, suffix: string): string {
+  return suffix && text.toLowerCase().endsWith(suffix.toLowerCase())
+    ? text.slice(0, -suffix.length).replace(/,?\s?$/, '')
+    : text;
+}
+
+/** Beside a city column, the cell is split only if it holds more than the street. */
+function splitAddressText(text: string, row: MappedRow): Address {
+  const city = getText(row, 'city');
+  const untilCity = [getText(row, 'zip'), getText(row, 'state')].reduce(
+    removeSuffix,
+    text,
+  );
+  const street = removeSuffix(untilCity, city);
+  const repeatsColumns =
+    street !== untilCity && (untilCity !== text || text[street.length] === ',');
+  const address = repeatsColumns ? undefined : parseAddress(text);
+  if (address && (!city || (address.city && (address.state || address.zip)))) {
+    return address;
+  }
+  const line1 = (repeatsColumns ? street : text).replaceAll('\n', ', ');
+  return {line1, city: '', state: '', zip: ''};
 }
 
 function appendUnit(line1: string, line2: string): string {
@@ -69,7 +81,7 @@ function appendUnit(line1: string, line2: string): string {
 export function normalizeAddress(row: MappedRow, context: RowContext): Address {
   const city = getText(row, 'city');
   const zipText = getText(row, 'zip');
-  const parts = splitAddressText(findAddressText(row), city);
+  const parts = splitAddressText(findAddressText(row), row);
   const zip =
     zipText &&
     (parseZip(zipText) ?? warnOfDroppedField(context, 'zip', zipText));

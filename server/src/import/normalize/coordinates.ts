@@ -10,13 +10,15 @@ const COORDINATE_DECIMALS = 7;
 const POINT_PATTERN = /POINT ?\((-?[\d.]+) (-?[\d.]+)\)/i;
 const PAIR_PATTERN =
   /[([]?(?<![\d.])(-?\d{1,3}\.\d+)°?(?:, ?| )(-?\d{1,3}\.\d+)°?[)\]]?/;
+/** A typographic minus sign, or a spreadsheet's `(84.19)` and `84.19-`. */
+const NEGATIVE_PATTERN = /^'?[-−–](.*)|^\((.*)\)$|^(.*)-$/;
 /** Such as `84.19 W` or `39°45'29"N`. */
 const DEGREES_PATTERN =
   /^(-?)([\d.]+) ?(?:[°º] ?(?:([\d.]+)['′’] ?(?:([\d.]+)["″”] ?)?)?)?([NSEW]?)$/i;
 
 /** Returns NaN for text that is not a coordinate. */
 export function parseCoordinate(rawText: string): number {
-  const text = rawText.replace(/^'?[-−–]/, '-').replace(',', '.');
+  const text = rawText.replace(NEGATIVE_PATTERN, '-$1$2$3').replace(',', '.');
   const match = DEGREES_PATTERN.exec(text);
   if (!match) {
     return text === '' ? NaN : Number(text);

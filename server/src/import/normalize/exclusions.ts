@@ -5,7 +5,7 @@ import {namesFreeFood} from './offering.js';
 import {removeContactDetails, splitSentences} from './text.js';
 
 const CLOSED_STATUS_PATTERN =
-  /\b(closed(?!.enrolled)|closure|inactive|defunct|suspended|terminated|cancell?ed|discontinued|deleted|archived|removed|ended|expired|paused|hold|hiatus|draft|pending|coming soon|not (\w+ )?(active|open|operating|published))\b/i;
+  /^(?!open\b).*\b(closed(?!.enrolled| (on )?\w+days?\b)|closure|inactive|defunct|suspended|terminated|cancell?ed|discontinued|deleted|archived|removed|ended|expired|paused|hold|hiatus|draft|pending|coming soon|not (\w+ )?(active|open|operating|published))\b/i;
 const CLOSED_NAME_PATTERN =
   /(^|[-–(*[] ?)((permanently|temporarily|now) )?(closed|inactive)\b|\bclosed\W*$/i;
 const CLOSED_NOTE_PATTERN =
@@ -14,9 +14,10 @@ const CLOSED_NOTE_PATTERN =
 const PRIVATE_TYPE_PATTERN =
   /\b(private(?! non)|enrolled|confidential|hidden|backpack|not (\w+ ){0,3}public)\b|^((non.?)?residential )?camp$|^residential$/i;
 const PRIVATE_NOTE_PATTERN =
-  /^\W*((this )?(site|location|pantry|program) (is )?)?((not open|closed) to (the )?(general )?public|closed.enrolled|private)\W*$|\benroll(ed|ment)( \w+){0,2}.only\b|\bonly (\w+ ){0,3}enrolled\b(?! in (snap|medicaid|wic))|\bmust be enrolled (in|at) (the|our|this)\b/i;
-/** A note about one meal says nothing about the site's others. */
-const SINGLE_MEAL_PATTERN = /\b(breakfast|lunch|snack|supper|dinner)\b/i;
+  /\b((not open|closed) to (the )?(general )?public|closed.enrolled|enroll(ed|ment)( \w+){0,2}.only)\b|^private$|\bonly (\w+ ){0,3}enrolled\b(?! in (snap|medicaid|wic))|\bmust be enrolled (in|at) (the|our|this)\b/i;
+/** A note about one meal, day or room does not apply to the whole site. */
+const PARTIAL_SCOPE_PATTERN =
+  /\b(breakfast|lunch|snack|supper|dinner|\w+days?|office|lobby|building|inside)\b/i;
 
 const FREE_PATTERN =
   /(?<!not (is )?)\bfree\b|\b(no|without|donations?|suggested|voluntary|contributions?|optional)\b/i;
@@ -34,10 +35,14 @@ const OTHER_SERVICE_PATTERN =
   /\b(benefits|gardens?|clothing|clothes|diapers?|housing|legal|clinics?|medical|dental|showers?|employment|transportation|warehouse)\b/i;
 
 function findClosure(row: MappedRow, name: string): string | undefined {
-  const hoursTexts = row.scheduleCells.map(({text}) => text);
+  const hoursTexts = row.scheduleCells
+    .filter(({weekday, service}) => weekday === undefined && !service)
+    .map(({text}) => text);
   return (
     listTexts(row, 'status', 'worksheet').find(
-      text => CLOSED_STATUS_PATTERN.test(text) || parseFlag(text) === false,
+      text =>
+        CLOSED_STATUS_PATTERN.test(text.replaceAll('_', ' ')) ||
+        parseFlag(text) === false,
     ) ??
     [name].find(text => CLOSED_NAME_PATTERN.test(text)) ??
     [
@@ -57,7 +62,7 @@ function findAccessLimit(row: MappedRow, name: string): string | undefined {
       .flatMap(splitSentences)
       .find(
         text =>
-          PRIVATE_NOTE_PATTERN.test(text) && !SINGLE_MEAL_PATTERN.test(text),
+          PRIVATE_NOTE_PATTERN.test(text) && !PARTIAL_SCOPE_PATTERN.test(text),
       )
   );
 }

@@ -15,6 +15,10 @@ function toCoordinate(value: unknown): unknown {
   return typeof value === 'string' ? parseCoordinate(value) : value;
 }
 
+function toCode(value: unknown): unknown {
+  return typeof value === 'string' ? value.trim().toLowerCase() : value;
+}
+
 function toAddress(address: unknown) {
   const {line1, city, state, zip}: RawResource = isObject(address)
     ? address
@@ -59,10 +63,12 @@ export function normalizeResource(
       hours: [],
       languages: [],
       services: [],
-      status: 'active',
       source: isExported ? undefined : getSource(context),
       ...resource,
       ...toContactFields(resource, context),
+      type: toCode(resource.type ?? context.settings.defaultType),
+      audience: toCode(resource.audience),
+      status: toCode(resource.status ?? 'active'),
       address: toAddress(resource.address),
       lat: toCoordinate(resource.lat),
       lng: toCoordinate(resource.lng),

@@ -1,9 +1,10 @@
 import type {ResourceFields} from '../../resources/resource-schemas.js';
 import {getText, type MappedRow} from '../columns/map-row.js';
 import {normalizeAddress} from './address.js';
-import {composeEligibility, findAudience} from './audience.js';
+import {findAudience} from './audience.js';
 import {parseContactField, parseLanguages} from './contact.js';
 import {findVerification} from './dates.js';
+import {composeEligibility} from './eligibility.js';
 import {findExclusion} from './exclusions.js';
 import {findOffering} from './offering.js';
 import {locateRow} from './position.js';
@@ -16,7 +17,8 @@ function getDefaultType({settings, warnings}: RowContext) {
   if (!settings.defaultType) {
     warnings.push({
       code: 'unknown_type',
-      message: 'The row shows no type, so it is "other"; pass --default-type',
+      message:
+        'The row shows no type, so it is "other"; choose a default type (--default-type)',
     });
   }
   return settings.defaultType ?? 'other';
@@ -31,7 +33,7 @@ function describeProgram(row: MappedRow, name: string, context: RowContext) {
     services,
     languages: parseLanguages(getText(row, 'languages')),
     eligibility: limitLength(eligibility, 'eligibility', context) || undefined,
-    audience: findAudience(row, {name, type, services, eligibility}),
+    audience: findAudience(row, {name, type, eligibility}),
   };
 }
 

@@ -23,8 +23,15 @@ function groupCells(
   return [...groupByKeys(cells, cell => [getKey(cell).join()]).values()];
 }
 
+function listTexts(cells: ScheduleCell[], role: Role): string[] {
+  return [
+    ...new Set(cells.filter(cell => cell.role === role).map(({text}) => text)),
+  ];
+}
+
+/** Columns with one role are joined, since either can hold the qualifier. */
 function findText(cells: ScheduleCell[], role: Role): string | undefined {
-  return cells.find(cell => cell.role === role)?.text;
+  return listTexts(cells, role).join('; ') || undefined;
 }
 
 /** For a cell that says only whether the site opens. */
@@ -73,7 +80,11 @@ function buildPart(cells: ScheduleCell[]): SchedulePart {
   const cellsByWeekday = WEEKDAY_NAMES.map((_, index) =>
     cells.filter(({weekday}) => weekday === index),
   );
-  const times = formatTimes(generalCells);
+  // The parser compares "Hours" with a second column such as "Schedule".
+  const [times, ...otherTimes] = [
+    ...listTexts(generalCells.filter(holdsTime), 'hours'),
+    formatTimes(generalCells.filter(({role}) => role !== 'hours')),
+  ].filter(Boolean);
   const hasWeekdayTimes = cellsByWeekday.flat().some(holdsTime);
   const checkedDays = WEEKDAY_NAMES.filter(
     (_, index) => !hasWeekdayTimes && cellsByWeekday[index].some(parseOpenFlag),
@@ -83,6 +94,7 @@ function buildPart(cells: ScheduleCell[]): SchedulePart {
     date: findText(generalCells, 'date'),
     cells: {
       times,
+      text: otherTimes.join('; '),
       days: findText(everyDayCells, 'days') ?? (checkedDays || undefined),
       frequency: findText(everyDayCells, 'frequency'),
       weeks: findText(everyDayCells, 'weeks'),
@@ -114,5 +126,10 @@ export function listScheduleParts(cells: ScheduleCell[]): SchedulePart[] {
       group =>
         groups.length === 1 || group.some(cell => !sharedCells.includes(cell)),
     )
-    .map(group => buildPart([...group, ...sharedCells]));
+    .map(group =>
+      buildPart([
+        ...group,
+        ...sharedCells.filter(({role}) => !findText(group, role)),
+      ]),
+    );
 }

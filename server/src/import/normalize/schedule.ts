@@ -17,7 +17,7 @@ import {parseDate} from './dates.js';
 import type {RowContext} from './row-context.js';
 import {listScheduleParts, type SchedulePart} from './schedule-parts.js';
 import {findPeriod, type Period} from './season.js';
-import {removeContactDetails, splitSentences} from './text.js';
+import {limitLength, removeContactDetails, splitSentences} from './text.js';
 
 /** Values with which a column such as "Months" or "Appointment" restricts nothing. */
 const NEUTRAL_QUALIFIER_PATTERN =
@@ -50,7 +50,11 @@ function parsePart(
   rowCells: Pick<HoursCells, 'notes' | 'season'>,
   context: RowContext,
 ): Schedule {
-  const cells = {...part.cells, ...rowCells, days: resolveDays(part, context)};
+  const ownCells = {...part.cells, days: resolveDays(part, context)};
+  if (rowCells.notes && describeHoursCells(ownCells) === '') {
+    return {hours: []};
+  }
+  const cells = {...ownCells, ...rowCells};
   const schedule = parseHoursCells(cells, context.settings.importDate);
   return {...schedule, hoursText: describeHoursCells(cells)};
 }
@@ -70,23 +74,52 @@ function labelService(schedule: Schedule, {service}: SchedulePart): Schedule {
   };
 }
 
-/** A list without hours columns may have its hours in a description. */
-function listParts(
-  row: MappedRow,
-  notes: string,
+/** Whether `sentence` only repeats intervals of `schedule`, as a description often does. */
+function isRestatement(
+  sentence: string,
+  {hours}: Schedule,
   importDate: string,
-): SchedulePart[] {
-  const parts = listScheduleParts(
-    row.scheduleCells.map(cell => ({
-      ...cell,
-      text: removeContactDetails(cell.text),
-    })),
-  ).filter(({cells}) => describeHoursCells(cells) !== '');
-  if (parts.length > 0) {
-    return parts;
+) {
+  const stated = parseHours(sentence, importDate);
+  return (
+    stated.hours.length > 0 &&
+    !(stated.closures ?? stated.season) &&
+    stated.hours.every(interval =>
+      hours.some(known =>
+        isSameJson(known, {...interval, service: known.service}),
+      ),
+    )
+  );
+}
+
+function parseRow(
+  row: MappedRow,
+  sentences: string[],
+  season: Period['season'],
+  context: RowContext,
+): Schedule {
+  const {importDate} = context.settings;
+  const parts = listScheduleParts(row.scheduleCells);
+  const parseParts = (notes: string[]) =>
+    combineSchedules(
+      parts.map(part =>
+        labelService(
+          parsePart(part, {notes: notes.join('\n'), season}, context),
+          part,
+        ),
+      ),
+    );
+  const schedule = parseParts([]);
+  const notes = sentences.filter(
+    text => !isRestatement(text, schedule, importDate),
+  );
+  if (notes.length === 0) {
+    return schedule;
   }
-  const isSchedule = parseHours(notes, importDate).hours.length > 0;
-  return [{cells: isSchedule ? {text: notes} : {}}];
+  // A list without hours columns may have its hours in a description.
+  return schedule.hoursText
+    ? parseParts(notes)
+    : parsePart({cells: {text: notes.join('\n')}}, {season}, context);
 }
 
 function applyPeriod(schedule: Schedule, period: Period): Schedule {
@@ -114,20 +147,12 @@ export function normalizeSchedule(
   const {season} = period;
   const qualifiers = listTexts(row, 'qualifier')
     .filter(text => !NEUTRAL_QUALIFIER_PATTERN.test(text))
-    .filter(text => !(season && /^season/i.test(text)))
-    .map(removeContactDetails);
+    .filter(text => !(season && /^season/i.test(text)));
   const notes = listTexts(row, 'notes', 'status')
-    .map(removeContactDetails)
     .flatMap(splitSentences)
     .concat(qualifiers)
-    .filter(hasScheduleRestriction)
-    .join('\n');
-  const parts = listParts(row, notes, context.settings.importDate);
-  const combined = combineSchedules(
-    parts.map(part =>
-      labelService(parsePart(part, {notes, season}, context), part),
-    ),
-  );
+    .filter(hasScheduleRestriction);
+  const combined = parseRow(row, [...new Set(notes)], season, context);
   const unreadQualifiers = qualifiers.filter(text => !notes.includes(text));
   const schedule = applyPeriod(
     unreadQualifiers.length > 0
@@ -135,11 +160,18 @@ export function normalizeSchedule(
       : combined,
     period,
   );
-  if (schedule.hours.length === 0 && schedule.hoursNote) {
+  const [hoursNote, hoursText] = [schedule.hoursNote, schedule.hoursText].map(
+    text => removeContactDetails(text ?? '') || undefined,
+  );
+  if (schedule.hours.length === 0 && hoursNote) {
     context.warnings.push({
       code: 'unknown_hours',
-      message: `Hours kept as a note: "${schedule.hoursNote}"`,
+      message: `Hours kept as a note: "${hoursNote}"`,
     });
   }
-  return schedule;
+  return {
+    ...schedule,
+    hoursNote: hoursNote && limitLength(hoursNote, 'hoursNote', context),
+    hoursText,
+  };
 }

@@ -1,10 +1,11 @@
 import {FIELD_LIMITS} from '../../resources/field-schemas.js';
+import {hasScheduleRestriction} from '../hours/schedule-notes.js';
 import type {RowContext} from './row-context.js';
 
 /** Acronyms without a vowel, such as VFW, need no entry. */
 const ACRONYMS = new Set(
   `YMCA YWCA AME AMEZ CME UMC UCC SDA COGIC ELCA WIC SNAP TEFAP USDA USA US USO
-   ISD USD STEM KIPP PAL ES ESL ELC EOC HUD HIV AIDS LGBTQIA NAACP ICNA CAMBA
+   ISD USD STEM KIPP PAL CYO ES ESL ELC EOC HUD HIV AIDS LGBTQIA NAACP ICNA CAMBA
    NYCHA UCLA CUNY SUNY PO NE SE II III IV VI VII VIII`.split(/\s+/),
 );
 const ABBREVIATIONS = new Set(
@@ -12,7 +13,7 @@ const ABBREVIATIONS = new Set(
    CH HTS TWP TRL SVC SVCS RM FL`.split(/\s+/),
 );
 const SMALL_WORDS = new Set(
-  'and at by de del for in of on the to with y'.split(' '),
+  'and at by de del for in of on the to with'.split(' '),
 );
 const WORD_PATTERN = /[\p{L}\d][\p{L}\d'’]*/gu;
 /** A name this short and in capitals is an acronym. */
@@ -21,14 +22,19 @@ const SHORT_NAME_PATTERN = /^[A-Z]{1,4}$/;
 const PHONE_OR_EMAIL =
   /(\+?1[-. ]?)?(\(\d{3}\)|\b\d{3})[-. ]{0,2}\d{3}[-. ]\d{4}\b|[\w.+-]{1,64}@[\w.-]+\w/
     .source;
-const PERSON = /\b([A-Z][\w'-]{1,30},? ){1,3}/.source;
+const CAPITALIZED_WORDS = /\b[A-Z][\w'-]{1,30}(?: [A-Z][\w'-]{1,30}){0,3}/
+  .source;
 const CONTACT_PATTERN = new RegExp(
-  ` ?(${PERSON})?(at |on |@ |- )?(${PHONE_OR_EMAIL})`,
+  `( ?${CAPITALIZED_WORDS})?[,:]? ?(?:at |on |@ |- )?(?:${PHONE_OR_EMAIL})`,
   'g',
 );
-const ASK_FOR_PATTERN =
-  /\b([Aa]sk for|[Cc]ontact:?) ([A-Z][a-z]+\b\.? ?){1,3}/g;
-const CONTACT_VERB_PATTERN = / ?\b(call|text|contact|e-?mail)\b/i;
+const REQUEST_PATTERN = new RegExp(
+  `(?<=\\b(?:[Aa]sk for|[Cc]ontact:?|[Cc]all) )${CAPITALIZED_WORDS}`,
+  'g',
+);
+const CONTACT_VERB_PATTERN = /^.*\b(call|text|contact|e-?mail)\b/i;
+const COMMON_WORD_PATTERN =
+  /\b(agency|site|pantry|church|office|us|for|to|in|the|only|required|id)\b/i;
 
 function convertWord(word: string, offset: number, text: string): string {
   const upperCase = word.toUpperCase();
@@ -62,14 +68,23 @@ export function toReadableName(text: string): string {
   return SHORT_NAME_PATTERN.test(text) ? text : toReadableCase(text);
 }
 
-/** Removes phone numbers and e-mail addresses from prose, with their owners' names. */
+/** Capitalized words can also be a condition, as in "By Appointment". */
+function isPersonName(words: string): boolean {
+  return (
+    !COMMON_WORD_PATTERN.test(words) &&
+    !hasScheduleRestriction(`call ${words.trim()}`)
+  );
+}
+
+/** Removes phone numbers, e-mail addresses and contact people's names from prose. */
 export function removeContactDetails(text: string): string {
   return text
-    .replace(
-      CONTACT_PATTERN,
-      match => CONTACT_VERB_PATTERN.exec(match)?.[0] ?? '',
+    .replace(CONTACT_PATTERN, (_, words = '') =>
+      isPersonName(words)
+        ? (CONTACT_VERB_PATTERN.exec(words)?.[0] ?? '')
+        : words,
     )
-    .replace(ASK_FOR_PATTERN, '$1 staff ')
+    .replace(REQUEST_PATTERN, words => (isPersonName(words) ? 'staff' : words))
     .trim();
 }
 
@@ -79,7 +94,7 @@ export function splitSentences(text: string): string[] {
 
 export function limitLength(
   text: string,
-  field: 'name' | 'eligibility',
+  field: 'name' | 'eligibility' | 'hoursNote',
   {warnings}: RowContext,
 ): string {
   const maxLength = FIELD_LIMITS[field];

@@ -5,7 +5,7 @@ import type {Rejection, RowContext, Site} from './row-context.js';
 
 export const MISSING_DATE: SkipReason = {
   code: 'missing_date',
-  message: 'No date of its own; pass --verified-date',
+  message: 'No date of its own; give the date of the list (--verified-date)',
 };
 
 /** Callers have already parsed the phone number, the slowest of the checks. */

@@ -10,7 +10,8 @@ function isResource({address, type, hours = []}: Record<string, unknown>) {
     isObject(address) &&
     'line1' in address &&
     Array.isArray(hours) &&
-    (hours.some(isObject) || RESOURCE_TYPES.some(name => name === type))
+    (hours.some(isObject) ||
+      RESOURCE_TYPES.some(name => name === String(type).toLowerCase()))
   );
 }
 
@@ -25,6 +26,9 @@ function flatten(value: unknown, path: string[]): Cell[] {
   }
   if (!isObject(value)) {
     return [[path.join('.'), String(value ?? '')]];
+  }
+  if (value.type === 'Point') {
+    return [['geometry', formatGeometry(value)]];
   }
   return path.length > MAX_DEPTH
     ? []

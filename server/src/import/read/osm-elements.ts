@@ -55,6 +55,11 @@ function formatStreetAddress(tags: Tags): string | undefined {
     : tags['addr:full'];
 }
 
+/** A date tag may give only a year, or a year and a month. */
+function completeDate(date: string | undefined): string | undefined {
+  return date && date + '0000-01-01'.slice(date.length);
+}
+
 /** `properties` are an element's tags, with its `id` and `timestamp`. */
 export function convertOsmElement(
   properties: Record<string, unknown>,
@@ -91,9 +96,9 @@ export function convertOsmElement(
     fee: tags.fee,
     description: tags.description,
     notes: tags.note,
-    startDate: tags.opening_date,
-    endDate: tags.end_date,
-    verifiedDate: checkDates.filter(Boolean).sort().at(-1),
+    startDate: completeDate(tags.opening_date),
+    endDate: completeDate(tags.end_date),
+    verifiedDate: completeDate(checkDates.filter(Boolean).sort().at(-1)),
     updatedDate: tags.timestamp,
   });
   return {kind: 'row', rowNumber, cells, skipReason: findSkipReason(tags)};

@@ -25,7 +25,7 @@ export function createMissingColumnError(rows: string[][]): ImportError {
     .map(listFilledCells)
     .sort((first, second) => second.length - first.length);
   return new ImportError(
-    `The file needs a column for the site's name, and one for its address or columns for its coordinates. ${describeColumns(columns)}. Name other columns with --column-map.`,
+    `The file needs a column for the site's name, and one for its address or columns for its coordinates. ${describeColumns(columns)}. Rename the columns, or map them (--column-map).`,
   );
 }
 

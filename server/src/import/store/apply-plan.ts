@@ -22,6 +22,18 @@ function refreshResource(
   );
 }
 
+/** An open resource that no source lists is a moderator's own. */
+function preserveOwnListing(
+  resourceId: string,
+  {resources, importedRows}: ImportStores,
+): void {
+  const resource = resources.findResource(resourceId)?.resource;
+  const isListed = importedRows.listRowsOfResource(resourceId).length > 0;
+  if (resource?.status === 'active' && !isListed) {
+    importedRows.saveOwnListing(resource);
+  }
+}
+
 function applyChange(
   index: number,
   change: Change,
@@ -42,9 +54,12 @@ function applyChange(
     importedRows.saveRow(site, resource.id);
   } else if (change.action === 'overwrite') {
     resources.updateResource(change.resourceId, site.fields, context);
+  } else if (change.action === 'update') {
+    importedRows.saveRow(site, change.resourceId, change.rowId);
+    refreshResource(change.resourceId, stores, context);
   } else {
-    const rowId = change.action === 'update' ? change.rowId : undefined;
-    importedRows.saveRow(site, change.resourceId, rowId);
+    preserveOwnListing(change.resourceId, stores);
+    importedRows.saveRow(site, change.resourceId);
     refreshResource(change.resourceId, stores, context);
   }
 }

@@ -1,6 +1,8 @@
 import {and, eq, gt, max, or, sql} from 'drizzle-orm';
 import type {Database} from '../../database/open-database.js';
 import {importedRows} from '../../database/schema/imported-rows.js';
+import {toResourceFields} from '../../resources/resource-fields.js';
+import type {Resource} from '../../resources/resource-schemas.js';
 import type {Site} from '../normalize/row-context.js';
 
 export type ImportedRow = typeof importedRows.$inferSelect;
@@ -83,6 +85,11 @@ export function createImportedRowRepository(
         externalId,
         JSON.stringify(fields),
       );
+    },
+    /** Lets a moderator's own listing count as a source, which no import removes. */
+    saveOwnListing(resource: Resource) {
+      const fields = JSON.stringify(toResourceFields(resource));
+      upsertRow.run(null, resource.id, '', null, null, fields);
     },
     unlistRow(id: number) {
       updateToUnlisted.run({id});

@@ -6,7 +6,12 @@ import type {
   Resource,
   ResourceFields,
 } from '../../resources/resource-schemas.js';
-import {areSimilarNames, getNameKey, isGenericName} from '../site-names.js';
+import {
+  areSimilarNames,
+  getNameKey,
+  haveCommonWord,
+  isGenericName,
+} from '../site-names.js';
 
 type SiteIdentity = Pick<
   ResourceFields,
@@ -19,7 +24,7 @@ export const SAME_BLOCK_KM = 0.15;
 const SAME_BUILDING_KM = 0.03;
 
 /** Undefined when either address has no house number. */
-function hasSameAddress(...sites: SiteIdentity[]): boolean | undefined {
+export function hasSameAddress(...sites: SiteIdentity[]): boolean | undefined {
   const [first, second] = sites.map(({address}) =>
     parseStreetAddress(address.line1),
   );
@@ -35,21 +40,30 @@ function hasSamePhone(first: SiteIdentity, second: SiteIdentity): boolean {
   return first.phone !== undefined && first.phone === second.phone;
 }
 
-function hasCompatibleType(first: SiteIdentity, second: SiteIdentity) {
-  return (
-    first.type === second.type || [first.type, second.type].includes('other')
+/** One source's school program is another's meal site for children. */
+function hasCompatibleType(...sites: SiteIdentity[]): boolean {
+  const [first, second] = sites.map(({type}) =>
+    type === 'school_program' ? 'meal_site' : type,
   );
+  return first === second || first === 'other' || second === 'other';
 }
 
-/** A seniors' lunch and a lunch for everyone are two programs. */
+/**
+ * A seniors' lunch and a lunch for everyone are two programs. Under one name,
+ * they are one program whose audience a source leaves out.
+ */
 function hasCompatibleAudience(...sites: ResourceFields[]): boolean {
   const [first, second] = sites.map(({audience}) =>
     audience === 'restricted' ? undefined : audience,
   );
-  return first === second;
+  return (
+    first === second ||
+    (!(first && second) &&
+      getNameKey(sites[0].name) === getNameKey(sites[1].name))
+  );
 }
 
-function isSameOrganization(first: SiteIdentity, second: SiteIdentity) {
+export function isSameOrganization(first: SiteIdentity, second: SiteIdentity) {
   return (
     areSimilarNames(first.name, second.name) || hasSamePhone(first, second)
   );
@@ -62,11 +76,13 @@ function isSameVenue(first: SiteIdentity, second: SiteIdentity): boolean {
     return distanceKm <= (isSameAddress ? SAME_ADDRESS_KM : SAME_BLOCK_KM);
   }
   // A name such as "Food Pantry" fits whichever site is at that address.
-  return (
-    (isGenericName(first.name) || isGenericName(second.name)) &&
-    distanceKm <= SAME_ADDRESS_KM &&
-    (isSameAddress ?? distanceKm <= SAME_BUILDING_KM)
-  );
+  const isUnnamed = isGenericName(first.name) || isGenericName(second.name);
+  return isSameAddress
+    ? distanceKm <= SAME_ADDRESS_KM &&
+        (isUnnamed || haveCommonWord(first.name, second.name))
+    : isSameAddress === undefined &&
+        isUnnamed &&
+        distanceKm <= SAME_BUILDING_KM;
 }
 
 /** Whether two sources describe one program, each in its own words. */
