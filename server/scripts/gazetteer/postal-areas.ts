@@ -12,7 +12,7 @@ import {getDistanceKm, type Coordinates} from '../../src/resources/geometry.js';
 import {findNearest} from './nearest.js';
 import {cleanPostalName, TERRITORIES, type Town} from './towns.js';
 
-export interface PostalArea extends Coordinates {
+interface PostalArea extends Coordinates {
   zip: string;
   name: string;
   state: string;

@@ -4,7 +4,7 @@ import {createLazyGetter} from './lazy.js';
 import {findLocality} from './localities.js';
 import {findSearchArea} from './search-area.js';
 
-export interface AddressFile {
+interface AddressFile {
   fileName: string;
   /** Such as "Montgomery, OH". */
   county: string;

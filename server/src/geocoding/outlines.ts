@@ -6,7 +6,7 @@ import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 import type {Coordinates} from '../resources/geometry.js';
 
-export interface Outline {
+interface Outline {
   fips: string;
   name: string;
   polygons: Polygon[];

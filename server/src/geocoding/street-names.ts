@@ -7,7 +7,7 @@ export interface StreetName {
   direction: string;
 }
 
-export interface StreetAddress {
+interface StreetAddress {
   /** As typed, for the label. */
   houseNumber: string;
   street: StreetName;

@@ -53,10 +53,19 @@ function resolveExactRange(
   if (open === 0 && (close === 0 || close >= MINUTES_PER_DAY - 1)) {
     return {open, close: MINUTES_PER_DAY};
   }
-  const isOvernight = open >= EARLIEST_OVERNIGHT_OPEN && close < HALF_DAY;
+  // "9pm-11am" probably means 9am.
+  const latestOvernightClose = openTime.isTwentyFourHour
+    ? HALF_DAY
+    : open - HALF_DAY;
+  const isOvernight =
+    open >= EARLIEST_OVERNIGHT_OPEN && close <= latestOvernightClose;
   assertReadable(
     open >= EARLIEST_OPEN && (close > open || isOvernight),
     'A time range is implausible',
+  );
+  assertReadable(
+    !isInWindow(open, [8, 11.5]) || !isInWindow(close, [22.5, 24]),
+    '"10am-11:30pm" probably ends in the morning',
   );
   return {open, close: close || MINUTES_PER_DAY};
 }

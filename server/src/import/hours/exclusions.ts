@@ -58,6 +58,12 @@ function addGroup(
   extraction.exclusions.push({days, months, isStandalone});
 }
 
+function isDate(token: Selector): boolean {
+  return (
+    token.kind === 'dates' || (token.kind === 'holiday' && Boolean(token.name))
+  );
+}
+
 function findLastWord(tokens: Token[]): Token | undefined {
   return tokens.findLast(token => !isKind(token, 'comma', 'bracket'));
 }
@@ -96,6 +102,12 @@ function readLeadingExclusion(
     !isKind(nextWord, 'times') ||
       isKind(findLastWord(extraction.tokens), 'days'),
     'Times follow a closure',
+  );
+  const selectors = groups.flat();
+  assertReadable(
+    !selectors.some(isDate) ||
+      selectors.every(token => token.kind !== 'days' || token.isRecurring),
+    '"Closed Thursday, June 27" is one Thursday or every Thursday',
   );
   groups.forEach(group => addGroup(extraction, group, isStandalone));
   return end;

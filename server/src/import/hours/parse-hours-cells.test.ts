@@ -177,6 +177,8 @@ describe('notes', () => {
     'Appointment required',
     'Lunch: 6/3-6/27',
     'Did not open',
+    'Special event - one day only',
+    'Serving datesJune 5, 19',
   ])('leaves the hours unknown for %j', notes => {
     expect(parseCells({...cells, notes})).toEqual({
       hours: [],

@@ -210,15 +210,16 @@ describe('hoursNote', () => {
     });
   });
 
-  it.each(['Mon 9-11. No appointment needed.', 'Mon 9-11, closed holidays'])(
-    'keeps %j beside the hours',
-    text => {
-      expect(parseText(text)).toMatchObject({
-        hours: [{day: 1}],
-        hoursNote: text,
-      });
-    },
-  );
+  it.each([
+    'Mon 9-11. No appointment needed.',
+    'Mon 9-11 while supplies last',
+    'Mon 9-11, closed holidays',
+  ])('keeps %j beside the hours', text => {
+    expect(parseText(text)).toMatchObject({
+      hours: [{day: 1}],
+      hoursNote: text,
+    });
+  });
 
   it('is absent for an empty cell', () => {
     expect(parseText(' ')).toEqual({hours: []});
@@ -266,6 +267,7 @@ describe.each(
       'Mon-Fri 9-5 except Wed 9-12',
       'Tue 9-11 (closed)',
       'CLOSED Tue 9-11',
+      'Mon-Fri 9-11. Closed Thursday, June 24',
       'Tue 9-11 closed 3/15/2020',
       'Tue 9-11 closed for the holidays',
       'Tue 9-11. Closed Memorial Day - Labor Day',
@@ -274,6 +276,8 @@ describe.each(
       'Wed 6-8',
       'Sat 11am-12am',
       'Mon 12am-1pm',
+      'Wed 9:00 PM - 11:00 AM',
+      'Sat 10:00am-11:30pm',
       'Mon lunch 11:00am-11:30pm',
       'Sa 10:00-02:00',
       'Mon-Fri 9-5, Wed 9-12',

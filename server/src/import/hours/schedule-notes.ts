@@ -33,6 +33,7 @@ const RESTRICTION_PATTERN = new RegExp(
     'no (?:service|meals?|food|pantry|distribution|school|breakfast|lunch|dinner|supper|snacks?)',
     'appointments?|appts?|citas?|reservations?|call (?:ahead|first|before|to (?:confirm|schedule|verify))',
     'hours|horarios?|dates|schedules?|calendar|var(?:y|ies|ious)|tb[ad]|weather|as needed|on request',
+    'special events?|one[ -](?:day|time)|occasional(?:ly)?|irregular(?:ly)?|sometimes|rotat[a-z]+|fortnight(?:ly)?',
     '(?:bi-?|semi-?)(?:weekly|monthly)|monthly|months?|quarterly|weeks?|every other|alternat[a-z]+|mes|mensual|semanas?|quincenal',
     'seasons?|seasonal(?:ly)?|school (?:year|days|is)|semesters?|breaks?|holidays?|festivos',
     '(?:in|during|for|over|only) (?:the )?(?:summer|winter|spring|fall)|(?:summer|winter|spring|fall)s? only',

@@ -28,19 +28,22 @@ const SLASH_PATTERNS = [
   `(?:${WEEKS_SOURCE} )?${DAY_SOURCE}`,
   CLOCK_RANGE_SOURCE,
 ].map(source => new RegExp(`/ ?${source}`));
+/** Where an export dropped a space or a line break: "SatLast", "June 26July 10". */
+const JOINED_WORDS_PATTERN = /(?<=[a-z\d])(?=[A-Z][a-z]{2})/g;
 const SPANISH_DAY_PATTERN = /\b(?:lun|mie|jue|vie|sab|dom)\b/;
 
 /** Lower case, with one spelling of dashes, quotes, spaces, "a.m." and "24/7". */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
+    .replace(JOINED_WORDS_PATTERN, ' ')
     .toLowerCase()
     .replace(/[\p{M}'’‘`\u200b]/gu, '')
     .replace(/[\p{Pd}−~]+/gu, '-')
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, space => (/[\r\n]/.test(space) ? '\n' : ' '))
     .replace(/(?<![a-z])([ap])\. ?m\b\.?/g, '$1m')
-    .replace(/\d ?[ap]m(?=[a-z])|\b[a-z]{3}(?=last\b)/g, '$& ')
+    .replace(/\d ?[ap]m(?=[a-z])/g, '$& ')
     .replace(/(?<=\d ?[ap]m)\.(?= ?-| to )/g, '')
     .replace(/ de la (manana|tarde|noche)/g, (_match, period) =>
       period === 'manana' ? 'am' : 'pm',

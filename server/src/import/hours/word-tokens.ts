@@ -33,7 +33,7 @@ const FILLER_SOURCE = [
 const REMARK_SOURCE = [
   'no (?:appointments?|appts?\\.?|id|registration|referrals?|documents?|documentation)(?: is| are)? (?:needed|necessary|required)',
   'no questions asked|sin cita(?: previa)?|no se (?:necesita|requiere) (?:cita|identificacion)',
-  'first[ -]come[ ,/-]{1,2}first[ -]served?(?: basis)?|rain or shine|(?:including|incl\\.?) holidays',
+  'first[ -]come[ ,/-]{1,2}first[ -]served?(?: basis)?|rain or shine|while supplies last|(?:including|incl\\.?) holidays',
   '(?:call )?for more info(?:rmation)?(?:,? (?:please )?call)?',
   // "July 4th holiday", unlike "Christmas holiday", is one day.
   String.raw`(?<=\d(?:th)?[ ,-]{1,3})(?:(?:for|due to) (?:the )?)?holiday`,
