@@ -16,7 +16,7 @@ import {
   type LogStream,
 } from './http/logging.js';
 import {registerOpenApi} from './http/openapi.js';
-import {registerSecurityHeaders} from './http/security-headers.js';
+import {setSecurityHeaders} from './http/security-headers.js';
 import {compileValidator} from './http/validation.js';
 import {moderationRoutes} from './moderation/moderation-routes.js';
 import {resourceRoutes} from './resources/resource-routes.js';
@@ -69,9 +69,9 @@ export async function buildApp({
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  app.addHook('onRequest', setSecurityHeaders);
 
   await registerOpenApi(app);
-  await registerSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

@@ -1,10 +1,13 @@
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 import {buildApp} from './app.js';
 import type {Config} from './config.js';
 import {openDatabase} from './database/open-database.js';
 import {OperatorError} from './operator-error.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** A slow reader of the log blocks no request; lines past maxLength are dropped. */
+const LOG_BUFFERING = {sync: false, maxLength: 2 ** 24};
 
 /** Listens until a signal arrives, then finishes the requests in flight. */
 export async function startServer({
@@ -17,7 +20,7 @@ export async function startServer({
   const app = await buildApp({
     ...appOptions,
     database,
-    logStream: process.stdout,
+    logStream: pino.destination(LOG_BUFFERING),
   });
   try {
     await app.listen({host, port});

@@ -12,6 +12,7 @@ const MIGRATION_CONFIG = {
   migrationsFolder: join(import.meta.dirname, '../../migrations'),
   migrationsTable: '__drizzle_migrations',
 };
+const PAGE_CACHE_KIB = 2 ** 16;
 const MEMORY_MAP_BYTES = 2 ** 31;
 /** The write-ahead log shrinks back to this size after a large import. */
 const WAL_SIZE_LIMIT_BYTES = 2 ** 26;
@@ -20,6 +21,7 @@ function configureConnection(connection: Sqlite.Database): void {
   connection.pragma('journal_mode = WAL');
   // An acknowledged write must survive a power failure.
   connection.pragma('synchronous = FULL');
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   connection.pragma(`mmap_size = ${MEMORY_MAP_BYTES}`);
   connection.pragma(`journal_size_limit = ${WAL_SIZE_LIMIT_BYTES}`);
 }

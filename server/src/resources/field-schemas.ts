@@ -63,8 +63,10 @@ export const emailSchema = createTextSchema(FIELD_LIMITS.email).refine(
   describeIssue('invalid_email', 'Expected an e-mail address'),
 );
 
+const URL_PATTERN = /^https?:\/\/[^\s/?#:%<>[\]\\^|]+(:\d{1,5})?([/?#]\S*)?$/i;
+
 export const urlSchema = createTextSchema(FIELD_LIMITS.url).refine(
-  text => /^https?:\/\/[^\s/]\S*$/i.test(text) && URL.canParse(text),
+  text => URL_PATTERN.test(text) && URL.canParse(text),
   describeIssue('invalid_website', 'Expected an http or https URL'),
 );
 

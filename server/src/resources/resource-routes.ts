@@ -1,22 +1,14 @@
-import type {FastifyReply} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {ApiError} from '../http/api-error.js';
 import {errorResponseSchema} from '../http/error-schemas.js';
 import type {RouteOptions} from '../http/route-options.js';
+import {sendStoredJson} from '../http/send-stored-json.js';
 import {idSchema} from './field-schemas.js';
 import {createResourceRepository} from './resource-repository.js';
 import {resourceSchema} from './resource-schemas.js';
 import {createResourceSearch} from './resource-search.js';
 import {searchQuerySchema} from './search-schemas.js';
-
-/**
- * Resources are validated when they are written, so they are sent as a Buffer,
- * which bypasses the validating serializer.
- */
-function sendJson(reply: FastifyReply, json: Buffer): void {
-  reply.type('application/json; charset=utf-8').send(json);
-}
 
 export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
   app,
@@ -44,7 +36,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
           ? new Date(referenceTime)
           : getCurrentTime(),
       });
-      sendJson(reply, json);
+      return sendStoredJson(reply, json);
     },
   );
 
@@ -63,7 +55,10 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
       if (!stored) {
         throw new ApiError(404, 'not_found', `No resource has id ${id}`);
       }
-      sendJson(reply, Buffer.from(JSON.stringify(stored.resource)));
+      return sendStoredJson(
+        reply,
+        Buffer.from(JSON.stringify(stored.resource)),
+      );
     },
   );
 };

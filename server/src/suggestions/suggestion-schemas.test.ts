@@ -20,6 +20,7 @@ it.each([
   ['email', 'invalid_email', {email: 'pantry@example'}],
   ['website', 'invalid_website', {website: 'javascript:alert(1)'}],
   ['website', 'invalid_website', {website: 'example.org'}],
+  ['website', 'invalid_website', {website: 'https://https://example.org'}],
   ['name', 'required', {name: ''}],
   ['name', 'invalid', {name: null}],
   ['name', 'too_long', {name: 'x'.repeat(201)}],

@@ -1,0 +1,28 @@
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
+import {negotiate} from '@fastify/accept-negotiator';
+import type {FastifyReply} from 'fastify';
+
+/** Holds a full search reply, so zlib needs one turn in the thread pool. */
+const GZIP_CHUNK_BYTES = 64 * 1024;
+
+const compress = promisify(gzip);
+
+/**
+ * Sends JSON that was validated when it was stored, bypassing the serializer.
+ * It gzips with one call, because the stream pipeline of @fastify/compress
+ * costs the main thread more than a small search does.
+ */
+export async function sendStoredJson(
+  reply: FastifyReply,
+  json: Buffer,
+): Promise<void> {
+  reply
+    .type('application/json; charset=utf-8')
+    .header('vary', 'accept-encoding');
+  if (!negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip'])) {
+    return reply.send(json);
+  }
+  const body = await compress(json, {chunkSize: GZIP_CHUNK_BYTES});
+  return reply.header('content-encoding', 'gzip').send(body);
+}
