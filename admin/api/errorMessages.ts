@@ -3,6 +3,8 @@ import type {ErrorResponse} from '../../app/services/api/apiTypes';
 
 type ErrorCode = ErrorResponse['code'];
 
+const SERVER_FAULT_MESSAGE = 'The server ran into a problem. Try again.';
+
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_credentials: 'The e-mail address or the password is wrong.',
   rate_limited: 'Too many failed logins. Wait 15 minutes, then try again.',
@@ -15,7 +17,7 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   payload_too_large: 'The file is too large for the server.',
   database_busy:
     'An import is writing to the directory. Try again in a moment.',
-  internal_error: 'The server ran into a problem. Try again.',
+  internal_error: SERVER_FAULT_MESSAGE,
 };
 
 export function getErrorCode(error: unknown): ErrorCode | undefined {
@@ -23,8 +25,11 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
 }
 
 export function describeError(error: unknown): string {
-  const reply = getErrorResponse(error)?.data;
-  return reply?.code
-    ? (MESSAGES[reply.code] ?? reply.message)
-    : 'The server did not answer. Check your connection.';
+  const response = getErrorResponse(error);
+  if (!response) {
+    return 'The server did not answer. Check your connection.';
+  }
+  // A proxy's error page and a failed download have no `code`.
+  const {code, message} = response.data;
+  return code ? (MESSAGES[code] ?? message) : SERVER_FAULT_MESSAGE;
 }

@@ -4,8 +4,9 @@ import {
   QueryClient,
   queryOptions,
 } from '@tanstack/react-query';
+import {HttpStatusCode} from 'axios';
+import {getErrorResponse} from '../../app/services/api/apiErrors';
 import {adminApi} from './adminApi';
-import {getErrorCode} from './errorMessages';
 
 /** Its data is null while no one is logged in. */
 export const sessionQuery = queryOptions({
@@ -28,7 +29,7 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 function isUnauthorized(error: unknown): boolean {
-  return getErrorCode(error) === 'unauthorized';
+  return getErrorResponse(error)?.status === HttpStatusCode.Unauthorized;
 }
 
 function detectEndedSession(error: Error): void {

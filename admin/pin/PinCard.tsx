@@ -17,17 +17,35 @@ import type {PinDraft} from './usePinDraft';
 
 type Props = {draft: PinDraft; current?: Resource; resourceType: ResourceType};
 
+const FEET_PER_KM = 3281;
+const MAX_FEET = 999;
+
+function describeMove(distanceKm: number): string {
+  const feet = Math.round(distanceKm * FEET_PER_KM);
+  return `${feet > MAX_FEET ? formatDistance(distanceKm, 'mi') : `${feet} ft`} from the current pin.`;
+}
+
+function findPositionError({
+  pin,
+  approximateArea,
+}: PinDraft): string | undefined {
+  if (!pin) {
+    return 'Use decimal degrees, such as 39.758, -84.191';
+  }
+  return approximateArea && 'Move the pin to the site first';
+}
+
 export function PinCard({draft, current, resourceType}: Props) {
   const {MapView, links} = useDeviceServices();
-  const {pin, addressMatch, showsErrors, isConfirmed, isMoved} = draft;
+  const {pin, approximateArea, showsErrors, isConfirmed, isMoved} = draft;
   return (
     <TitledCard title="Pin">
-      {addressMatch && addressMatch.precision !== 'address' && (
+      {approximateArea !== undefined && (
         <Banner
           tone="warning"
           icon="locate-outline"
           title="Move the pin to the door"
-          message={`It is only at the center of ${addressMatch.label}.`}
+          message={`It is only at the center of ${approximateArea}.`}
         />
       )}
       {MapView && pin && (
@@ -49,18 +67,14 @@ export function PinCard({draft, current, resourceType}: Props) {
               isMoved &&
                 current &&
                 pin &&
-                `${formatDistance(getDistanceKm(current, pin), 'mi')} from the current pin.`,
+                describeMove(getDistanceKm(current, pin)),
               pin
                 ? 'Drag the map, or paste coordinates.'
                 : 'Fill in the address, or paste coordinates.',
             ],
             ' ',
           )}
-          errorMessage={
-            showsErrors && !pin
-              ? 'Use decimal degrees, such as 39.758, -84.191'
-              : undefined
-          }
+          errorMessage={showsErrors ? findPositionError(draft) : undefined}
         />
         {draft.hasNewAddress && showsErrors && !isConfirmed && (
           <FieldError message="Confirm the pin: directions lead to it" />

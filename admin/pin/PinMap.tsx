@@ -1,6 +1,7 @@
-import {useRef, useState, type ComponentType} from 'react';
+import {useRef, useState, type ComponentType, type PointerEvent} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates, Region} from '../../app/common/coordinates';
+import {getDistanceKm} from '../../app/common/distance';
 import type {ResourceType} from '../../app/common/resource';
 import {buildRegion} from '../../app/common/search/region';
 import type {MapViewProps} from '../../app/services/device/mapView';
@@ -16,6 +17,8 @@ type Props = {
 };
 
 const SPAN_KM = 0.9;
+/** A zoom shifts the reported center by less than this. */
+const MIN_MOVE_KM = 0.001;
 
 /** A map that pans under a fixed pin at its center. */
 export function PinMap({MapView, pin, resourceType, onMove}: Props) {
@@ -34,8 +37,19 @@ export function PinMap({MapView, pin, resourceType, onMove}: Props) {
     touchedRegionRef.current = camera.region;
   }
 
+  function handlePointerDown({target, pointerId}: PointerEvent) {
+    recordInput();
+    // MapLibre misses a release outside the map, which would leave the old position in the form.
+    if (target instanceof HTMLCanvasElement) {
+      target.setPointerCapture(pointerId);
+    }
+  }
+
   function handleRegionChange(region: Region) {
-    if (touchedRegionRef.current === camera.region) {
+    if (
+      touchedRegionRef.current === camera.region &&
+      getDistanceKm(pin, region) >= MIN_MOVE_KM
+    ) {
       const centerText = formatCoordinates(region);
       setCamera({...camera, centerText});
       onMove(centerText);
@@ -44,7 +58,7 @@ export function PinMap({MapView, pin, resourceType, onMove}: Props) {
 
   return (
     <div
-      onPointerDownCapture={recordInput}
+      onPointerDownCapture={handlePointerDown}
       onKeyDownCapture={recordInput}
       // The wheel scrolls the page: zooming about the pointer would move the pin.
       onWheelCapture={event => event.stopPropagation()}>

@@ -66,9 +66,13 @@ export function usePinDraft({current, addressChanges, proposedPin}: Options) {
       : parseCoordinates(enteredText);
   const isConfirmed = confirmedAddressText === addressText;
 
+  const isApproximate =
+    addressMatch !== undefined && addressMatch.precision !== 'address';
+
   /** Reveals what is missing when it returns false. */
   function validatePin(): boolean {
-    const isValid = pin !== undefined && (isConfirmed || !hasNewAddress);
+    const isValid =
+      pin !== undefined && !isApproximate && (isConfirmed || !hasNewAddress);
     if (!isValid) {
       setShowsErrors(true);
       controlsRef.current?.focus();
@@ -81,8 +85,8 @@ export function usePinDraft({current, addressChanges, proposedPin}: Options) {
     text,
     setText: setEnteredText,
     address,
-    /** Undefined unless the pin is where the geocoder put it. */
-    addressMatch,
+    /** The ZIP code or city at whose center the pin still is. Such a pin cannot be saved. */
+    approximateArea: isApproximate ? addressMatch.label : undefined,
     hasNewAddress,
     isMoved: Boolean(
       current && pin && formatCoordinates(current) !== formatCoordinates(pin),

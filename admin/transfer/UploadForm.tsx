@@ -88,7 +88,11 @@ export function UploadForm({form: {control, handleSubmit}, failedJob}: Props) {
           onChange={typeField.onChange}
         />
       </View>
-      <ErrorBanner title="Not uploaded" error={upload.error} />
+      <ErrorBanner
+        title="Not uploaded"
+        hint="If you have edited the file, choose it again."
+        error={upload.error}
+      />
       <Button
         label="Check the file"
         isBusy={upload.isPending}

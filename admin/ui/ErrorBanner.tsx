@@ -8,11 +8,12 @@ type Props = {
   title: string;
   /** Null renders nothing. */
   error: Error | null;
+  hint?: string;
   /** Offered after a 409. */
   onReload?: () => void;
 };
 
-export function ErrorBanner({title, error, onReload}: Props) {
+export function ErrorBanner({title, error, hint, onReload}: Props) {
   const isConflict =
     getErrorResponse(error)?.status === HttpStatusCode.Conflict;
   return (
@@ -20,7 +21,8 @@ export function ErrorBanner({title, error, onReload}: Props) {
       <Banner
         tone="danger"
         icon="alert-circle-outline"
-        title={`${title}. ${describeError(error)}`}>
+        title={`${title}. ${describeError(error)}`}
+        message={hint}>
         {isConflict && onReload && (
           <TextButton
             icon="refresh"
