@@ -34,7 +34,8 @@ export function createScreenFocusHandler(): (routeKey: string) => void {
   return routeKey => {
     const previousRouteKey = currentRouteKey;
     currentRouteKey = routeKey;
-    const focusedElement = document.querySelector(':focus');
+    // A visible control, such as a tab, keeps the focus. A callout beside the new screen does not.
+    const focusedElement = document.querySelector(':focus:not(.map *)');
     if (
       !previousRouteKey ||
       previousRouteKey === routeKey ||

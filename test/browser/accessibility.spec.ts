@@ -1,4 +1,9 @@
-import {expect, findAccessibilityViolations, test} from './websiteFixtures';
+import {
+  expect,
+  findAccessibilityViolations,
+  skipBasemap,
+  test,
+} from './websiteFixtures';
 
 /** Checks the screen once `landmark` shows that it has rendered. */
 async function expectNoViolations(landmark) {
@@ -14,12 +19,14 @@ async function expectNoViolations(landmark) {
 for (const colorScheme of ['light', 'dark']) {
   test.describe(`WCAG 2.2 AA in the ${colorScheme} theme`, () => {
     test.use({colorScheme});
+    test.beforeEach(skipBasemap);
 
     test('holds on the map, the list and their pickers', async ({
       page,
       website,
       resources: {pantry},
     }) => {
+      await page.context().unrouteAll();
       await website.openMap();
       await website.waitForBasemap();
       await website.getMarker(pantry).click();

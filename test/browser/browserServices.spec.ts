@@ -1,5 +1,7 @@
 import {WebsitePage} from './support/WebsitePage';
-import {expect, test} from './websiteFixtures';
+import {expect, skipBasemap, test} from './websiteFixtures';
+
+test.beforeEach(skipBasemap);
 
 function readClipboard(page) {
   return page.evaluate(() => navigator.clipboard.readText());

@@ -1,10 +1,9 @@
 import {
-  MAP_LIBRARY_PATTERN,
   recordDownloads,
   sumGzippedCodeBytes,
   sumTransferredBytes,
 } from './support/downloads';
-import {expect, test} from './websiteFixtures';
+import {expect, skipBasemap, test} from './websiteFixtures';
 
 const MAX_BYTES_BEFORE_RESULTS = 350_000;
 const MAX_BYTES_WITH_MAP = 830_000;
@@ -27,9 +26,10 @@ function findLazyLibraries(downloads) {
 
 test('results appear within 350 kB, without the map library', async ({
   page,
+  context,
   website,
 }) => {
-  await page.route(MAP_LIBRARY_PATTERN, () => {});
+  await skipBasemap({context});
   const listDownloads = recordDownloads(page);
 
   await website.openMap();

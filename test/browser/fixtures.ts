@@ -1,19 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import {test as baseTest, expect, type Page} from '@playwright/test';
-import {
-  startProductionServer,
-  type ProductionServer,
-} from './support/productionServer';
+import {startServer, type RunningServer} from '../startServer';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Each worker has one server. A test fails on a request to another origin, a CSP violation or an uncaught error. */
-export const test = baseTest.extend<object, {server: ProductionServer}>({
+export const test = baseTest.extend<object, {server: RunningServer}>({
   server: [
     // Playwright requires a destructuring pattern here.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await startProductionServer();
+      const server = await startServer('build');
       await provide(server);
       await server.stopServer();
     },

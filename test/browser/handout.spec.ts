@@ -1,6 +1,8 @@
 import decodeQrCode from 'jsqr';
 import sharp from 'sharp';
-import {expect, test} from './websiteFixtures';
+import {expect, skipBasemap, test} from './websiteFixtures';
+
+test.beforeEach(skipBasemap);
 
 /** Resolves to the sheet, as the print dialog shows it. */
 async function printHandout(website, languageName) {

@@ -1,4 +1,6 @@
-import {expect, test} from './websiteFixtures';
+import {expect, skipBasemap, test} from './websiteFixtures';
+
+test.beforeEach(skipBasemap);
 
 test('back and forward move between the screens, with their URLs and titles', async ({
   page,

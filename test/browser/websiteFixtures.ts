@@ -1,6 +1,8 @@
+import type {BrowserContext} from '@playwright/test';
 import type {Resource} from '../../app/common/resource';
 import {DAYTON, TEST_TIME} from '../factories';
 import {test as baseTest} from './fixtures';
+import {MAP_LIBRARY_PATTERN} from './support/downloads';
 import {TEST_RESOURCES} from './support/testResources';
 import {WebsitePage} from './support/WebsitePage';
 
@@ -30,5 +32,10 @@ export const test = baseTest.extend<{website: WebsitePage}, WorkerFixtures>({
     await provide(website);
   },
 });
+
+/** Leaves the request for MapLibre pending. Software rendering costs seconds of CPU time for each page. */
+export async function skipBasemap({context}: {context: BrowserContext}) {
+  await context.route(MAP_LIBRARY_PATTERN, () => {});
+}
 
 export {expect, findAccessibilityViolations} from './fixtures';

@@ -8,7 +8,7 @@ import {
 import {buildRegion} from '../../../app/common/search/region';
 import {fitRegion} from '../viewport';
 
-const RING_RADII = [0.25, 0.5, 1, 2, 3, 5, 10, 20, 30, 50];
+const RING_RADII = [0.1, 0.25, 0.5, 1, 2, 3, 5, 10, 20, 30, 50];
 const SEGMENT_COUNT = 120;
 /** A ring appears at the first whole zoom level at which it is this many pixels wide. */
 const MIN_RING_SIZE = {width: 80, height: 80};

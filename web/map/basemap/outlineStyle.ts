@@ -78,7 +78,7 @@ function buildGroundLayers({
       id: 'rings',
       type: 'line',
       source: 'rings',
-      filter: IS_RING_VISIBLE,
+      filter: ['all', ['!', ['has', 'label']], IS_RING_VISIBLE],
       paint: {
         'line-color': basemap.boundary,
         'line-width': 1.25,

@@ -25,11 +25,16 @@ const BASE_STYLE = {
   },
 } as const;
 
-type Options = Pick<BasemapProps, 'viewport' | 'searchCenter' | 'distanceUnit'>;
+type Options = Pick<
+  BasemapProps,
+  'viewport' | 'region' | 'isStatic' | 'searchCenter' | 'distanceUnit'
+>;
 
 /** Streets where the server has tiles, and an outline map elsewhere. `style` is undefined until that is known. */
 export function useMapStyle({
   viewport,
+  region,
+  isStatic,
   searchCenter,
   distanceUnit = 'mi',
 }: Options) {
@@ -53,14 +58,14 @@ export function useMapStyle({
     () => ({...BASE_STYLE, ...buildStreetStyle(theme, language, maxTileZoom)}),
     [language, maxTileZoom, theme],
   );
+  const ringCenter = isStatic ? region : searchCenter;
   const outlineStyle = useMemo<StyleSpecification>(() => {
-    const rings =
-      searchCenter && buildDistanceRings(searchCenter, distanceUnit);
+    const rings = ringCenter && buildDistanceRings(ringCenter, distanceUnit);
     return {
       ...BASE_STYLE,
       ...buildOutlineStyle(theme, {stateOutlines, localities, rings}),
     };
-  }, [distanceUnit, localities, searchCenter, stateOutlines, theme]);
+  }, [distanceUnit, localities, ringCenter, stateOutlines, theme]);
 
   const style = hasStreets ? streetStyle : outlineStyle;
   return {style: isReady ? style : undefined, hasStreets};
