@@ -44,7 +44,7 @@ export function buildHandoutEntry(
     ...formatHoursNotes(t, resource, today),
   ];
   const fields = [
-    {label: t('resource.address'), lines: [formatAddress(resource.address)]},
+    {label: t('resource.address'), lines: [formatDestination(t, resource)]},
     {label: t('resource.phone'), lines: [formatPhone(resource.phone ?? '')]},
     {label: t('resource.hours'), lines: hoursLines},
     {label: t('resource.eligibility'), lines: [formatEligibility(t, resource)]},
@@ -71,7 +71,13 @@ export function buildHandout(
     }),
     entries: resources.map(resource => buildHandoutEntry(resource, context)),
     qrCodeCaption: t('handout.sheet.qrCodeCaption'),
-    footer: t('handout.sheet.footer', {number: COMMUNITY_HELPLINE_NUMBER}),
+    footer: joinParts(
+      [
+        t('handout.sheet.footer', {number: COMMUNITY_HELPLINE_NUMBER}),
+        formatCredit(t, resources),
+      ],
+      '\n',
+    ),
   };
 }
 
@@ -112,7 +118,36 @@ function getWarning(
   if (resource.status === 'closed') {
     return t('schedule.reportedClosed');
   }
-  return isListingStale(resource, timeMs)
+  if (!isListingStale(resource, timeMs)) {
+    return undefined;
+  }
+  return resource.phone
     ? t('handout.sheet.staleWarning')
+    : t('handout.sheet.staleWarningWithoutPhone', {
+        number: COMMUNITY_HELPLINE_NUMBER,
+      });
+}
+
+function formatDestination(
+  t: TFunction,
+  {address, lat, lng}: Resource,
+): string {
+  const area = formatAddress(address);
+  return address.line1
+    ? area
+    : t('handout.sheet.noStreet', {
+        area,
+        position: `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+      });
+}
+
+/** Licenses such as the ODbL require credit on each copy. */
+function formatCredit(
+  t: TFunction,
+  resources: readonly Resource[],
+): string | undefined {
+  const names = new Set(resources.flatMap(({source}) => source?.name ?? []));
+  return names.size > 0
+    ? t('resource.source', {name: [...names].join('; ')})
     : undefined;
 }

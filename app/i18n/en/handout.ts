@@ -23,6 +23,9 @@ export const handout = {
     subtitle: 'As of {{date}}. Hours can change, so call first if you can.',
     qrCodeCaption: 'Scan for directions and current hours',
     footer: 'Need more help? Call {{number}}. It’s free.',
+    noStreet: 'No street listed ({{area}}). On a map: {{position}}',
+    staleWarningWithoutPhone:
+      'Not checked in over a year. Ask {{number}} first.',
     staleWarning: 'Not checked in over a year. Call first.',
   },
 };

@@ -26,6 +26,9 @@ export const handout: Translations['handout'] = {
       'Datos del {{date}}. Los horarios pueden cambiar; llama antes si puedes.',
     qrCodeCaption: 'Escanea para ver la ruta y el horario actual',
     footer: '¿Necesitas más ayuda? Llama al {{number}}. Es gratis.',
+    noStreet: 'Sin calle registrada ({{area}}). En un mapa: {{position}}',
+    staleWarningWithoutPhone:
+      'Sin verificar en más de un año. Pregunta antes al {{number}}.',
     staleWarning: 'Sin verificar en más de un año. Llama antes.',
   },
 };
