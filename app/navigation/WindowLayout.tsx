@@ -74,7 +74,7 @@ const useStyles = createStylesHook(({colors}) => ({
   singlePanel: {flex: 1, maxWidth: 744},
   sidePanel: {
     width: '48%',
-    maxWidth: 420,
+    maxWidth: 440,
     overflow: 'hidden',
     borderRightWidth: 1,
     borderRightColor: colors.divider,

@@ -31,7 +31,9 @@ export const typography = {
 
 export const shadows = {
   card: '0 1px 4px rgba(0, 0, 0, 0.06)',
-  floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
+  /** The outline, invisible in the light theme, separates a dark surface from the dark map. */
+  floating:
+    '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 10px rgba(0, 0, 0, 0.16)',
   marker: '0 1px 4px rgba(0, 0, 0, 0.35)',
 } as const;
 

@@ -48,8 +48,9 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      disabled={isDisabled}
+      // A busy button stays enabled, so that it keeps the keyboard focus.
+      onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, {backgroundColor: colors[background]}, style]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}
