@@ -3,6 +3,7 @@ import {gzip} from 'node:zlib';
 import {negotiate} from '@fastify/accept-negotiator';
 import type {FastifyReply} from 'fastify';
 
+const MIN_COMPRESSED_BYTES = 1024;
 /** Holds a full search reply, so zlib needs one turn in the thread pool. */
 const GZIP_CHUNK_BYTES = 64 * 1024;
 
@@ -20,7 +21,8 @@ export async function sendStoredJson(
   reply
     .type('application/json; charset=utf-8')
     .header('vary', 'accept-encoding');
-  if (!negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip'])) {
+  const encodings = reply.request.headers['accept-encoding'] ?? '';
+  if (json.length < MIN_COMPRESSED_BYTES || !negotiate(encodings, ['gzip'])) {
     return reply.send(json);
   }
   const body = await compress(json, {chunkSize: GZIP_CHUNK_BYTES});
