@@ -20,6 +20,8 @@ const CLOSING_CODES: SkippedRow['code'][] = [
 const MAX_CLOSED_SHARE = 0.25;
 /** A short list may lose this many sites, if that is at most half of it. */
 const ROUTINE_CLOSED_COUNT = 2;
+/** Keeps the index pages of a large transaction in memory, which shortens the lock. */
+const PAGE_CACHE_KIB = 2 ** 17;
 
 function isMassClosure({closedCount, earlierRowCount}: ImportPlan): boolean {
   return (
@@ -43,6 +45,7 @@ function storeSites(
   report: StagingReport,
   {time = new Date(), confirmClosures, onProgress}: ImportOptions,
 ): ImportPlan {
+  database.$client.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const lastRowId = stores.importedRows.getLastRowId();
   const earlyPlan = buildPlan(stores, report);
   return runInTransaction(database, () => {

@@ -81,7 +81,7 @@ const MODIFIERS =
   'site|agency|program|pantry|food|location|facility|organization|org|partner|provider|physical|shipping|distribution|dist|public|main|primary|final|geo|google|gps|coordinates|position';
 const MODIFIER_PATTERN = new RegExp(`^(${MODIFIERS})+|(${MODIFIERS})$`, 'g');
 const SCHEDULE_TERM_PATTERN =
-  /(sun|mon|tues|wednes|thurs|fri|satur|week)?days?|hours|weeks?|times?|month|of|operation|open|close|start|end|breakfast|lunch|dinner|supper|snack|am|pm|pantry|meal/g;
+  /(sun|mon|tues|wednes|thurs|fri|satur|week)?days?|hours|week(end)?s?|times?|month|of|operation|open|close|start|end|breakfast|lunch|dinner|supper|snack|am|pm|pantry|meal/g;
 const MODIFIED_RANK = 100;
 const TRUNCATED_RANK = 200;
 /** Shapefiles cut column names to this length. */

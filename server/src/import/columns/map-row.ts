@@ -67,9 +67,12 @@ function addCell(row: MappedRow, column: Column, text: string): void {
 
 /** USDA's and the states' files never say that their meals are for children. */
 function isSummerMealFile(columns: Column[]): boolean {
+  const hasLabel = (pattern: RegExp) =>
+    columns.some(({label}) => pattern.test(label));
   return (
-    columns.some(({label}) => label.startsWith('sponsor')) &&
-    columns.some(({field}) => field === 'endDate')
+    columns.some(({field}) => field === 'endDate') &&
+    (hasLabel(/^meal types served|child nutrition|sfsp/) ||
+      (hasLabel(/^sponsor/) && columns.some(({schedule}) => schedule?.meal)))
   );
 }
 

@@ -29,6 +29,7 @@ it.each([
 
 it.each([
   [{Type: 'Senior Meal Site'}, 'seniors'],
+  [{Type: 'Campus Pantry'}, 'restricted'],
   [{'Seniors Only': 'Yes'}, 'seniors'],
   [{Notes: 'Side door. Seniors only.'}, 'seniors'],
   [{Name: 'Elm Senior Center', Type: 'Meal'}, 'seniors'],

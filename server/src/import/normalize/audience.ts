@@ -21,8 +21,9 @@ const RESTRICTED_GROUP_PATTERN =
   /\b(veterans?|military|students?|men|homeless|tribal|(?<!household |family |community )members|patients?|hiv|aids|disabled|disabilit\w+|diseased|abused|refugees?|university|wic)\b/i;
 /** "Women and children" is not a program for children on their own. */
 const GUARDIAN_PATTERN = /\b(wom[ae]n|(families|households) (with|of))\b/i;
+const HOST_TYPE_PATTERN = /\b(shelter|campus|college)\b/i;
 const CONDITION_PATTERN =
-  /\b(residents?|must (live|reside)|(?<!information and )referrals?|only (serves?|for)|(zips?|codes?|serves|only|area|served|restrictions?):? \d{5})\b|^(\d{5}\b|restricted$)/im;
+  /\b(residents?|must (live|reside)|living in|(?<!information and )referrals?|only (serves?|for)|(zips?|codes?|serves|only|area|served|restrictions?):? \d{5})\b|^(\d{5}\b|restricted$)/im;
 
 /** Sentences about documents, extras or one weekday name groups without limiting the site to them. */
 const ASIDE_PATTERN =
@@ -96,6 +97,9 @@ export function findAudience(row: MappedRow, program: Program): Audience {
     ...listTexts(row, 'type').map(text => classifyPrograms([text])),
     row.texts.type ? undefined : classifyPrograms(listTexts(row, 'services')),
     classifyName(program),
+    HOST_TYPE_PATTERN.test(listTexts(row, 'type').join())
+      ? 'restricted'
+      : undefined,
   ];
   // An age group says more than "restricted".
   return (

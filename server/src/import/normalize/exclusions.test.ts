@@ -12,6 +12,10 @@ it.each([
   [{'Open to Public': 'N'}, 'not_public'],
   [{Eligibility: 'Enrolled students only'}, 'not_public'],
   [{Notes: 'Not open to the public.'}, 'not_public'],
+  [
+    {Type: 'Prepared Meals', Subtype: 'Domestic violence shelter'},
+    'not_public',
+  ],
   [{Cost: '$5'}, 'not_free'],
   [{Free: 'No'}, 'not_free'],
   [{Notes: 'Groceries are $20 per box.'}, 'not_free'],
@@ -34,6 +38,7 @@ it.each([
   {'Site Type': 'Private Nonprofit'},
   {Eligibility: 'Must be enrolled in SNAP'},
   {Notes: 'Breakfast is closed to the public.'},
+  {Type: 'Pantry, Backpacks'},
   {Cost: '$0.00'},
   {Cost: 'Suggested donation $3'},
   {Notes: 'Adults pay $4 per meal.'},

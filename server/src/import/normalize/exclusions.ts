@@ -12,12 +12,17 @@ const CLOSED_NOTE_PATTERN =
   /\b(permanently closed|closed (permanently|indefinitely|until further notice)|no longer (open|operating|in operation))\b|^\W*((temporarily|currently) )?closed\W*$/i;
 
 const PRIVATE_TYPE_PATTERN =
-  /\b(private(?! non)|enrolled|confidential|hidden|backpack|not (\w+ ){0,3}public)\b|^((non.?)?residential )?camp$|^residential$/i;
+  /\b(private(?! non)|enrolled|confidential|hidden|not (\w+ ){0,3}public)\b|^camp$/i;
+/** Food banks also supply programs for residents and clients, some at confidential addresses. */
+const CLIENT_PROGRAM_PATTERN =
+  /\b(residential|backpacks?|day ?care|rehab|treatment|transitional|group home|personal care|battered|domestic violence|meals on wheels)\b/i;
+const WALK_IN_PROGRAM_PATTERN =
+  /\b(pantry|soup kitchen|food bank|grocery|open)\b/i;
 const PRIVATE_NOTE_PATTERN =
   /\b((not open|closed) to (the )?(general )?public|closed.enrolled|enroll(ed|ment)( \w+){0,2}.only)\b|^private$|\bonly (\w+ ){0,3}enrolled\b(?! in (snap|medicaid|wic))|\bmust be enrolled (in|at) (the|our|this)\b/i;
 /** A note about one meal, day or room does not apply to the whole site. */
 const PARTIAL_SCOPE_PATTERN =
-  /\b(breakfast|lunch|snack|supper|dinner|\w+days?|office|lobby|building|inside)\b/i;
+  /\b(breakfast|lunch|snack|supper|dinner|\w+days?|office|lobby|building|inside|open site)\b/i;
 
 const FREE_PATTERN =
   /(?<!not (is )?)\bfree\b|\b(no|without|donations?|suggested|voluntary|contributions?|optional)\b/i;
@@ -50,6 +55,14 @@ function findClosure(row: MappedRow, name: string): string | undefined {
       hoursTexts.join(' '),
     ].find(text => CLOSED_NOTE_PATTERN.test(text))
   );
+}
+
+function findClientProgram(row: MappedRow): string | undefined {
+  const typeText = listTexts(row, 'type').join(', ');
+  return CLIENT_PROGRAM_PATTERN.test(typeText) &&
+    !WALK_IN_PROGRAM_PATTERN.test(typeText)
+    ? typeText
+    : undefined;
 }
 
 function findAccessLimit(row: MappedRow, name: string): string | undefined {
@@ -104,6 +117,11 @@ const CHECKS = [
     code: 'not_public',
     label: 'Private or enrollment-only',
     findEvidence: findAccessLimit,
+  },
+  {
+    code: 'not_public',
+    label: 'Only for its own clients',
+    findEvidence: findClientProgram,
   },
   {code: 'not_free', label: 'Charges a fee', findEvidence: findFee},
 ] as const;

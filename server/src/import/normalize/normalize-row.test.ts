@@ -1,9 +1,12 @@
 import {describe, expect, it} from 'vitest';
+import {writeAddressFile} from '../../../test/address-file.js';
 import {
   buildRow,
   createTestImporter,
   importRow,
 } from '../../../test/import-files.js';
+import {replaceAddressRanges} from '../../geocoding/address-range-repository.js';
+import {readAddressFile} from '../../geocoding/read-address-file.js';
 
 const NO_POSITION = {Latitude: '', Longitude: ''};
 const NO_AREA = {City: '', State: '', ZIP: ''};
@@ -82,6 +85,18 @@ describe('address and position', () => {
     expect(summary.skippedRows).toMatchObject([
       {rowNumber: 2, name: 'Eastside Pantry', code},
     ]);
+  });
+
+  it('pins a row without coordinates on its street', async () => {
+    const {database, importRows} = createTestImporter();
+    const {countyFips, ranges} = await readAddressFile(writeAddressFile([{}]));
+    replaceAddressRanges(database, countyFips, ranges);
+
+    const {resource} = await importRows([
+      buildRow({...NO_POSITION, Address: '151 E Sample St'}),
+    ]);
+
+    expect(resource).toMatchObject({lat: 39.76, lng: -84.195});
   });
 
   it('names the county file that would locate a row without coordinates', async () => {
