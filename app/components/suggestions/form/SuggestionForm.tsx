@@ -1,6 +1,10 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDeviceServices} from '../../../services/device/useDeviceServices';
 import {spacing} from '../../../styles/tokens';
@@ -20,6 +24,7 @@ import {
 export function SuggestionForm({resource, draft}: SuggestionFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {FormContainer} = useDeviceServices();
   const form = useSuggestionForm({resource, draft});
   const {isComplete, localId, resourceForm} = form;
@@ -27,14 +32,14 @@ export function SuggestionForm({resource, draft}: SuggestionFormOptions) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
-  // Navigates after the render that turns the discard prompt off.
+  // Runs after the render that turns the discard prompt off. `replace` acts on the focused screen.
   useEffect(() => {
-    if (isComplete) {
+    if (isComplete && isFocused) {
       navigation.dispatch(
         StackActions.replace('SuggestionConfirmation', {localId}),
       );
     }
-  }, [isComplete, localId, navigation]);
+  }, [isComplete, isFocused, localId, navigation]);
 
   function scrollToField(field: View) {
     if (contentRef.current) {
