@@ -61,6 +61,13 @@ export async function flushRequests() {
   }
 }
 
+export async function layOutMap(width: number, height: number) {
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: {layout: {width, height}},
+  });
+  await flushRequests();
+}
+
 export function withinList() {
   return within(screen.getByLabelText('Nearby sites'));
 }

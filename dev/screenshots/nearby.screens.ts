@@ -26,7 +26,7 @@ for (const [variant, switches] of Object.entries(VARIANTS)) {
     await openPhone(switches);
     await pressControl(page, /^List.* 8 sit/);
     await captureState(`results ${variant}`, pantry.name);
-    await page.getByText(LONG_NAME).scrollIntoViewIfNeeded();
+    await page.getByText(LONG_NAME).evaluate(name => name.scrollIntoView());
     await captureState(`seniors and hours note ${variant}`, /Third Saturday/);
     await pressControl(page, /^(Language|Idioma)$/);
     await captureState(

@@ -221,6 +221,22 @@ describe('the day filter', () => {
     expect(screen.getByText('Some weekends')).toBeVisible();
   });
 
+  it('offers a handout of the sites to call, not what opens sooner, when a later day has no match', async () => {
+    const resources = buildResources({
+      Midweek: buildHours(3, '09:00', '11:00'),
+      Unknown: {hours: []},
+    });
+    await renderList(resources);
+
+    await selectDay(/Saturday/);
+
+    expect(
+      screen.getByText('Nothing is listed as open on Sat, Jan 16'),
+    ).toBeVisible();
+    expect(getRowNames(resources)).toEqual(['Unknown']);
+    expect(screen.getByRole('button', {name: /handout/i})).toBeVisible();
+  });
+
   it('turns Open now off', async () => {
     await renderApp();
     await toggleFilter('Open now');

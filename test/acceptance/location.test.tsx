@@ -11,7 +11,9 @@ import {pressControl, renderApp} from '../renderApp';
 import {
   createSlowLocation,
   flushRequests,
+  getLastSearch,
   getSearchField,
+  layOutMap,
   SEARCH_ROUTE,
   SEATTLE,
   submitSearch,
@@ -196,6 +198,19 @@ it('does not prompt someone who opened a link until they reach the map', async (
   await pressControl('Back');
 
   expect(services.location.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('still searches the whole map after the data was cleared', async () => {
+  const {api} = await renderApp();
+  await layOutMap(400, 800);
+  const {bbox} = getLastSearch(api);
+  await submitSearch('98104');
+
+  await clearAllData();
+  await pressControl('Back');
+  await pressControl('Map', 'tab');
+
+  expect(getLastSearch(api).bbox).toBe(bbox);
 });
 
 describe('the last center', () => {

@@ -7,6 +7,7 @@ import {
   buildResources,
   flushRequests,
   getLastSearch,
+  layOutMap,
   SEARCH_ROUTE,
   SEATTLE,
 } from '../searchHelpers';
@@ -18,13 +19,6 @@ function buildPannedRegion(viewFraction: number) {
     ...FIRST_REGION,
     lng: DAYTON.lng + FIRST_REGION.lngDelta * viewFraction,
   };
-}
-
-async function layOutMap(width: number, height: number) {
-  fireEvent(screen.getByTestId('map'), 'layout', {
-    nativeEvent: {layout: {width, height}},
-  });
-  await flushRequests();
 }
 
 function layOutCallout() {

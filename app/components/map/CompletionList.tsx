@@ -13,7 +13,7 @@ import {useAnnouncement} from '../../ui/useAnnouncement';
 type Props = {text: string; onSelect: (completion: GeocodeResult) => void};
 
 /** The keyboard covers the lower part of the window without resizing it. */
-const MAX_HEIGHT_FRACTION = 0.37;
+const MAX_HEIGHT_FRACTION = 0.42;
 
 export function CompletionList({text, onSelect}: Props) {
   const {t} = useTranslation();

@@ -32,7 +32,7 @@ export function MapPane({focusedResourceId}: Props) {
       <MyLocationButton isFloating style={[styles.locationButton, {bottom}]} />
       <ResourceMap
         focusedResource={focusedResource}
-        topInset={0}
+        topInset={spacing.lg + TOUCH_TARGET_SIZE}
         bottomInset={bottom + TOUCH_TARGET_SIZE}
       />
     </View>

@@ -27,17 +27,19 @@ export function OpeningNextRow({resource}: Props) {
     <Touchable onPress={() => openResource(resource)} style={styles.row}>
       <ResourceTypeTile type={resource.type} size={40} />
       <View style={styles.content}>
-        <AppText weight="semiBold" numberOfLines={2}>
-          {resource.name}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText weight="semiBold" numberOfLines={2} style={styles.name}>
+            {resource.name}
+          </AppText>
+          <AppText variant="detail" weight="semiBold" color="textSecondary">
+            {distanceText}
+          </AppText>
+        </View>
         <AppText variant="detail" color="textSecondary">
           {detail}
         </AppText>
         {resource.audience && <AudienceBadge audience={resource.audience} />}
       </View>
-      <AppText variant="detail" weight="semiBold" color="textSecondary">
-        {distanceText}
-      </AppText>
     </Touchable>
   );
 }
@@ -51,5 +53,14 @@ const useStyles = createStylesHook(({colors}) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  content: {flex: 1, alignItems: 'flex-start'},
+  content: {flex: 1, alignItems: 'flex-start', gap: 2},
+  titleLine: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  // With large text, the distance wraps below the name.
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: '70%'},
 }));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, View, type LayoutChangeEvent} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {Resource} from '../../common/resource';
 import {
   getExpansionSpanKm,
@@ -15,6 +15,7 @@ import {useOpenResource} from '../resource/useOpenResource';
 import {SharedPositionSheet} from './SharedPositionSheet';
 import {useCallout} from './useCallout';
 import {useCalloutReveal} from './useCalloutReveal';
+import {useMapSize} from './useMapSize';
 import {useMarkers} from './useMarkers';
 import {useSearchResults} from './useSearchResults';
 
@@ -30,6 +31,7 @@ export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
   const styles = useStyles();
   const {MapView} = useDeviceServices();
   const {dispatch, getState} = useAppStore();
+  const reportSize = useMapSize();
   const openResource = useOpenResource();
   const {resources, openingNext, withUnknownHours} = useSearchResults();
   const cameraRegion = useAppSelector(state => state.search.cameraRegion);
@@ -49,17 +51,6 @@ export function ResourceMap({focusedResource, topInset, bottomInset}: Props) {
   const revealCallout = useCalloutReveal(activeResource, topInset, bottomInset);
   const callout = useCallout(activeResource, activeMarkerId, revealCallout);
   const [sharedGroup, setSharedGroup] = useState<ResourceGroup>();
-
-  function reportSize({
-    nativeEvent: {
-      layout: {width, height},
-    },
-  }: LayoutChangeEvent) {
-    // A browser lays out a hidden screen at size 0.
-    if (width > 0 && height > 0) {
-      dispatch(searchActions.mapResized({width, height}));
-    }
-  }
 
   function expandGroup(group: ResourceGroup) {
     const {visibleRegion, mapSize} = getState().search;

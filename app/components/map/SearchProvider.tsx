@@ -10,6 +10,7 @@ import {
 } from '../../common/search/resultLists';
 import {useAppSelector} from '../../redux/hooks';
 import {selectFilters, selectSearchBlocker} from '../../redux/searchSelectors';
+import {useCurrentDate} from '../../services/useCurrentDate';
 import {useCurrentTime} from '../../services/useCurrentTime';
 import {useResourceSearch} from './useResourceSearch';
 import {SearchResultsContext, type SearchStatus} from './useSearchResults';
@@ -20,6 +21,7 @@ export function SearchProvider({children}: PropsWithChildren) {
   const filters = useAppSelector(selectFilters);
   const blocker = useAppSelector(selectSearchBlocker);
   const {categories, language, date} = filters;
+  const today = useCurrentDate();
 
   const filtered = useResourceSearch(filters);
   const matches = useMemo(
@@ -48,17 +50,20 @@ export function SearchProvider({children}: PropsWithChildren) {
         ? matches
         : filterBySchedule(candidates, filters, timeMs);
     const isEmpty = resources.length === 0;
+    // What opens next from now says nothing about a later day.
+    const isAboutToday = (filters.date ?? today) === today;
     return {
       resources,
-      openingNext: isEmpty
-        ? listOpeningNext(candidates, filters.categories, timeMs)
-        : [],
+      openingNext:
+        isEmpty && isAboutToday
+          ? listOpeningNext(candidates, filters.categories, timeMs)
+          : [],
       withUnknownHours:
         isEmpty || filters.date
           ? listWithUnknownHours(candidates, filters.categories)
           : [],
     };
-  }, [filters, hasUnscheduled, matches, timeMs, unscheduled.resources]);
+  }, [filters, hasUnscheduled, matches, timeMs, today, unscheduled.resources]);
 
   function getStatus(): SearchStatus {
     if (filtered.isOffline) {

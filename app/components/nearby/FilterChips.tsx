@@ -21,7 +21,12 @@ import {DayPicker} from './DayPicker';
 import {LanguagePicker} from './LanguagePicker';
 
 type Props = {isFloating: boolean};
-type PickerName = 'day' | 'language';
+type PickerName = keyof typeof PICKER_ICONS;
+
+const PICKER_ICONS = {
+  day: 'calendar-outline',
+  language: 'language-outline',
+} as const;
 
 const CATEGORY_CHIPS = [
   {category: 'meals', icon: 'restaurant-outline'},
@@ -53,6 +58,8 @@ export function FilterChips({isFloating}: Props) {
     const title = t(`nearby.filters.${name}`);
     return {
       isFloating,
+      // Without these two icons, the chips fit on two lines of the side panel.
+      icon: isWrapped ? undefined : PICKER_ICONS[name],
       label: value ?? title,
       accessibilityLabel: joinParts([value, title], ', '),
       isSelected: value !== undefined,
@@ -75,11 +82,7 @@ export function FilterChips({isFloating}: Props) {
         isFloating={isFloating}
         onPress={() => dispatch(searchActions.openNowToggled())}
       />
-      <Chip
-        role="button"
-        icon="calendar-outline"
-        {...getPickerChipProps('day', dayName)}
-      />
+      <Chip role="button" {...getPickerChipProps('day', dayName)} />
       {CATEGORY_CHIPS.map(({category, icon}) => (
         <Chip
           key={category}
@@ -90,11 +93,7 @@ export function FilterChips({isFloating}: Props) {
           onPress={() => dispatch(searchActions.categoryToggled(category))}
         />
       ))}
-      <Chip
-        role="button"
-        icon="language-outline"
-        {...getPickerChipProps('language', languageName)}
-      />
+      <Chip role="button" {...getPickerChipProps('language', languageName)} />
     </View>
   );
 

@@ -3,13 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 
-type Props = {title: string; subtitle?: string; action?: ReactNode};
+type Props = {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+  variant?: 'heading' | 'subheading';
+};
 
-export function ListHeading({title, subtitle, action}: Props) {
+export function ListHeading({
+  title,
+  subtitle,
+  action,
+  variant = 'heading',
+}: Props) {
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={variant}>
           {title}
         </AppText>
         {subtitle ? (

@@ -5,9 +5,9 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectFilters} from '../../redux/searchSelectors';
 import {spacing} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
-import {Banner} from '../../ui/Banner';
 import {Card} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
+import {useAnnouncement} from '../../ui/useAnnouncement';
 import {HandoutButton} from '../handout/HandoutButton';
 import {SearchBanner} from '../map/SearchBanner';
 import {useSearchResults} from '../map/useSearchResults';
@@ -18,7 +18,8 @@ import {useResultTitle} from './useResultTitle';
 
 export function NearbyHeader() {
   const {t} = useTranslation();
-  const {status, resources, withUnknownHours, isTruncated} = useSearchResults();
+  const {status, resources, openingNext, withUnknownHours, isTruncated} =
+    useSearchResults();
   const filters = useAppSelector(selectFilters);
   const center = useAppSelector(state => state.search.search?.center);
   const isLocating = useAppSelector(
@@ -26,6 +27,11 @@ export function NearbyHeader() {
   );
   const resultTitle = useResultTitle();
   const emptyResult = useEmptyResult();
+  // Its rows are the answer, so this state gets a heading in place of a card that would push them out of view.
+  const nothingOpenTitle =
+    status === 'nothingOpen' ? emptyResult?.title : undefined;
+  const title = resultTitle ?? nothingOpenTitle;
+  useAnnouncement(nothingOpenTitle);
 
   function renderSummary() {
     if (isLocating && status !== 'offline') {
@@ -36,11 +42,7 @@ export function NearbyHeader() {
         />
       );
     }
-    if (emptyResult && status === 'nothingOpen') {
-      // The rows that follow are the answer, so they stay above the fold.
-      return <Banner tone="accent" {...emptyResult} />;
-    }
-    if (emptyResult) {
+    if (emptyResult && !nothingOpenTitle) {
       return (
         <Card>
           <EmptyState {...emptyResult}>
@@ -51,14 +53,16 @@ export function NearbyHeader() {
     }
     return (
       <ListHeading
-        title={resultTitle ?? t('map.loading')}
+        title={title ?? t('map.loading')}
         subtitle={
-          center && t(`nearby.order.${center.source}`, {label: center.label})
+          center && !nothingOpenTitle
+            ? t(`nearby.order.${center.source}`, {label: center.label})
+            : undefined
         }
         action={
-          resultTitle ? (
+          title ? (
             <HandoutButton
-              resources={[...resources, ...withUnknownHours]}
+              resources={[...resources, ...openingNext, ...withUnknownHours]}
               scope={filters}
             />
           ) : null

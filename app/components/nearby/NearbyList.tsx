@@ -19,8 +19,6 @@ type Props = {
   onShowMap?: () => void;
 };
 
-const INITIAL_ROW_COUNT = 8;
-
 /** Rendered rows, in multiples of the list's height. */
 const WINDOW_SIZE = 7;
 
@@ -66,7 +64,6 @@ export function NearbyList({onShowMap}: Props) {
           status === 'loading' || status === 'locating' ? SkeletonList : null
         }
         ListFooterComponent={items.length > 0 ? NextSteps : null}
-        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
 
         keyboardShouldPersistTaps="handled"

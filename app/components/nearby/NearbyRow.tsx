@@ -35,7 +35,7 @@ export const NearbyRow = memo(function NearbyRowContent({
   );
   return (
     <View style={styles.row}>
-      {heading && <ListHeading {...heading} />}
+      {heading && <ListHeading {...heading} variant="subheading" />}
       <ResourceCard
         resource={resource}
         scope={filters}

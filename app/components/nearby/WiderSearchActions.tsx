@@ -20,7 +20,7 @@ export function WiderSearchActions({status}: Props) {
   const hasResults = status === 'found';
   // In a rural area, doubling takes five presses to reach the limit.
   const offersLimit =
-    status === 'noResults' &&
+    (status === 'noResults' || status === 'noMatches') &&
     widerSpanKm !== undefined &&
     widerSpanKm < MAX_SEARCH_SPAN_KM;
 

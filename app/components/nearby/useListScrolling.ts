@@ -6,6 +6,8 @@ import {selectFilters} from '../../redux/searchSelectors';
 import {useIsMotionReduced} from '../../ui/useIsMotionReduced';
 import type {ListItem} from './listItems';
 
+const INITIAL_ROW_COUNT = 8;
+
 /** Time for the list to measure the rows that an estimated scroll brought into view. */
 const SCROLL_RETRY_DELAY_MS = 80;
 
@@ -19,13 +21,14 @@ export function useListScrolling(items: ListItem[], isBesideMap: boolean) {
     isBesideMap && selection?.source === 'map' ? selection : undefined,
   );
 
+  const selectedIndex = items.findIndex(
+    ({resource}) => resource.id === mapSelection?.resourceId,
+  );
+
   function scrollToSelection() {
-    const index = items.findIndex(
-      ({resource}) => resource.id === mapSelection?.resourceId,
-    );
-    if (index >= 0) {
+    if (selectedIndex >= 0) {
       listRef.current?.scrollToIndex({
-        index,
+        index: selectedIndex,
         viewPosition: 0.5,
         animated: !isMotionReduced,
       });
@@ -47,6 +50,8 @@ export function useListScrolling(items: ListItem[], isBesideMap: boolean) {
 
   return {
     ref: listRef,
+    // Otherwise the list would reach a distant row only one batch of rows at a time.
+    initialNumToRender: Math.max(selectedIndex, 0) + INITIAL_ROW_COUNT,
     // Rows differ in height, so the offset of one that was never rendered is unknown.
     onScrollToIndexFailed({
       index,
