@@ -5,7 +5,7 @@ import type {Resource, ResourceType} from '../../app/common/resource';
 import {formatAddress} from '../../app/common/resourceFormat';
 import {joinParts} from '../../app/common/textFormat';
 import {useDeviceServices} from '../../app/services/device/useDeviceServices';
-import {spacing} from '../../app/styles/tokens';
+import {radii, spacing} from '../../app/styles/tokens';
 import {Banner} from '../../app/ui/Banner';
 import {FieldError} from '../../app/ui/FieldError';
 import {TextButton} from '../../app/ui/TextButton';
@@ -101,5 +101,11 @@ export function PinCard({draft, current, resourceType}: Props) {
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: spacing.sm, outlineWidth: 0},
+  // The padding leaves room for the inset focus ring.
+  controls: {
+    gap: spacing.sm,
+    margin: -spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.input,
+  },
 });

@@ -23,7 +23,7 @@ export function PagedList({page, hasNextPage, onPageChange, children}: Props) {
 
   return (
     <View>
-      <View ref={startRef} tabIndex={-1} style={styles.start} />
+      <View ref={startRef} tabIndex={-1} />
       <View style={styles.list}>
         {children}
         {(page > 1 || hasNextPage) && (
@@ -53,6 +53,5 @@ export function PagedList({page, hasNextPage, onPageChange, children}: Props) {
 }
 
 const styles = StyleSheet.create({
-  start: {outlineWidth: 0},
   list: {gap: spacing.md},
 });
