@@ -1,11 +1,12 @@
+import {readdirSync} from 'node:fs';
 import type {InjectOptions} from 'fastify';
-import {vi} from 'vitest';
+import {onTestFinished, vi} from 'vitest';
 import type {AppOptions} from '../src/app.js';
 import {moderators} from '../src/database/schema/moderators.js';
 import {hashPassword} from '../src/moderation/access/passwords.js';
 import type {SuggestionRequest} from '../src/suggestions/suggestion-schemas.js';
 import {buildSuggestionRequest} from './factories.js';
-import {buildTestApp} from './test-app.js';
+import {buildTestApp, createTempDirectory} from './test-app.js';
 
 export const CREDENTIALS = {
   email: 'ana@example.org',
@@ -100,4 +101,15 @@ export async function buildBackOffice(options: Partial<AppOptions> = {}) {
     uploadFile,
     waitForJob,
   };
+}
+
+/** Gives the test its own temporary directory, and returns a function that lists the transfers in it. */
+export function trackTransferDirectories() {
+  const tempDirectory = createTempDirectory();
+  ['TMPDIR', 'TEMP'].forEach(name => vi.stubEnv(name, tempDirectory));
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+  });
+  return () =>
+    readdirSync(tempDirectory).filter(name => name.includes('transfer'));
 }

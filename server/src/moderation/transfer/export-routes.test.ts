@@ -1,5 +1,8 @@
 import {expect, it} from 'vitest';
-import {buildBackOffice} from '../../../test/back-office.js';
+import {
+  buildBackOffice,
+  trackTransferDirectories,
+} from '../../../test/back-office.js';
 
 it('downloads every listing as JSON, closed ones included', async () => {
   const {addResource, sendRequest} = await buildBackOffice();
@@ -24,4 +27,14 @@ it.each([
 
   expect(response.headers['content-type']).toBe(expectedType);
   expect(response.body).toContain(expectedText);
+});
+
+it('deletes the file once it is sent', async () => {
+  const {sendRequest} = await buildBackOffice();
+  const listExports = trackTransferDirectories();
+
+  const response = await sendRequest('GET', '/export?format=json');
+
+  expect(response.statusCode).toBe(200);
+  await expect.poll(listExports, {timeout: 20_000}).toEqual([]);
 });

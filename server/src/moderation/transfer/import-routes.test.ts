@@ -1,9 +1,10 @@
 import {once} from 'node:events';
-import {readdirSync} from 'node:fs';
 import {request} from 'node:http';
-import {expect, it, onTestFinished, vi} from 'vitest';
-import {buildBackOffice} from '../../../test/back-office.js';
-import {createTempDirectory} from '../../../test/test-app.js';
+import {expect, it} from 'vitest';
+import {
+  buildBackOffice,
+  trackTransferDirectories,
+} from '../../../test/back-office.js';
 
 function buildRow(
   name,
@@ -130,11 +131,7 @@ it('answers searches, and refuses to confirm, replace or delete the upload, whil
 
 it('deletes the uploaded file with its job', async () => {
   const backOffice = await buildBackOffice();
-  const tempDirectory = createTempDirectory();
-  ['TMPDIR', 'TEMP'].forEach(name => vi.stubEnv(name, tempDirectory));
-  onTestFinished(() => vi.unstubAllEnvs());
-  const listUploads = () =>
-    readdirSync(tempDirectory).filter(name => name.includes('transfer'));
+  const listUploads = trackTransferDirectories();
   const {id} = await runDryRun(
     backOffice,
     buildCsv(buildRow('Eastside Pantry')),
