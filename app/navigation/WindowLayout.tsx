@@ -17,6 +17,14 @@ import {TopBar} from './TopBar';
 
 type Props = {state: StackNavigationState<StackParamList>; children: ReactNode};
 
+/** A link opens its screen over the Map tab, also when the screen belongs to More. */
+function getActiveTabName({routes}: Props['state']): string {
+  if (routes.some(({path}) => path?.startsWith('/more/'))) {
+    return 'More';
+  }
+  return getFocusedRouteNameFromRoute(routes[0]) ?? 'Map';
+}
+
 /**
  * In a wide window, every screen appears in a panel beside one persistent map.
  * `children` keeps its position in the tree, so resizing or rotating loses no state.
@@ -45,11 +53,7 @@ export function WindowLayout({state, children}: Props) {
         styles.window,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      {isWideLayout && (
-        <TopBar
-          activeTabName={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Map'}
-        />
-      )}
+      {isWideLayout && <TopBar activeTabName={getActiveTabName(state)} />}
       <SafeAreaInsetsContext value={contentInsets}>
         <View role="main" style={styles.content}>
           <View style={hasMapPane ? styles.sidePanel : styles.singlePanel}>

@@ -14,7 +14,7 @@ import {buildResourceQuery} from '../resource/resourceQuery';
 const START_DELAY_MS = 5_000;
 
 function selectLoadedResources(
-  results: UseQueryResult<Resource>[],
+  results: UseQueryResult<Resource | null>[],
 ): Resource[] {
   return results.flatMap(({data}) => data ?? []);
 }
