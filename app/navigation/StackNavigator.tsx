@@ -2,6 +2,7 @@ import type {ComponentProps} from 'react';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {ResourceDetailScreen} from '../components/resource/ResourceDetailScreen';
+import {SuggestionConfirmationScreen} from '../components/suggestions/SuggestionConfirmationScreen';
 import {useIsMotionReduced} from '../ui/useIsMotionReduced';
 import {
   AddResourceScreen,
@@ -12,7 +13,6 @@ import {
   PrivacyScreen,
   SettingsScreen,
   SuggestEditScreen,
-  SuggestionConfirmationScreen,
 } from './lazyScreens';
 import {renderScreenLayout} from './renderScreenLayout';
 import type {StackParamList} from './routes';

@@ -38,10 +38,6 @@ export const EditDraftScreen = lazy(
   () => import('../components/suggestions/EditDraftScreen'),
 );
 
-export const SuggestionConfirmationScreen = lazy(
-  () => import('../components/suggestions/SuggestionConfirmationScreen'),
-);
-
 export const MySuggestionsScreen = lazy(
   () => import('../components/suggestions/MySuggestionsScreen'),
 );

@@ -22,7 +22,7 @@ function getNoticeName(suggestion: EditSuggestion) {
 }
 
 /** Follows the suggestion's state, so "Saved to send later" turns into "Sent" when the connection returns. */
-export default function SuggestionConfirmationScreen({route}: Props) {
+export function SuggestionConfirmationScreen({route}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const suggestion = useAppSelector(state =>
