@@ -1,6 +1,7 @@
 import {getDistanceKm} from '../../app/common/distance';
 import type {Resource} from '../../app/common/resource';
 import {getPrimaryLanguage} from '../../app/common/resourceFormat';
+import {getUpcomingHours} from '../../app/common/schedule/hoursFormat';
 import {getOpeningStatus} from '../../app/common/schedule/openingStatus';
 import {
   getRemainingIntervals,
@@ -33,6 +34,18 @@ function matchesFilters(resource: Resource, filters: string[], timeMs: number) {
   });
 }
 
+/** True once the season, or the last single date, is over. */
+function hasEnded(resource: Resource, timeMs: number) {
+  const {hours, season} = resource;
+  const {kind, now} = getOpeningStatus(resource, timeMs);
+  const hasNoDatesLeft =
+    hours.length > 0 && getUpcomingHours(hours, now.date).length === 0;
+  return (
+    kind !== 'open' &&
+    (hasNoDatesLeft || (season !== undefined && season.endDate < now.date))
+  );
+}
+
 function buildLookupReply(data: unknown) {
   return data ? {status: 200, data} : buildErrorReply(404, 'not_found');
 }
@@ -49,6 +62,7 @@ export function createDirectoryRoutes(directory: Directory): FakeRoutes {
       const [west, south, east, north] = params.bbox.split(',').map(Number);
       const center = {lat: Number(params.lat), lng: Number(params.lng)};
       const filters = params.filters.split(',').filter(Boolean);
+      const timeMs = Date.parse(params.referenceTime);
       const data = directory.resources
         .filter(
           ({status, lat}) =>
@@ -59,9 +73,8 @@ export function createDirectoryRoutes(directory: Directory): FakeRoutes {
             ? west <= lng && lng <= east
             : west <= lng || lng <= east,
         )
-        .filter(resource =>
-          matchesFilters(resource, filters, Date.parse(params.referenceTime)),
-        )
+        .filter(resource => !hasEnded(resource, timeMs))
+        .filter(resource => matchesFilters(resource, filters, timeMs))
         .sort(
           (first, second) =>
             getDistanceKm(center, first) - getDistanceKm(center, second),
