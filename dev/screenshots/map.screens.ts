@@ -140,7 +140,7 @@ test('landscape', async ({page, openPhone, stubApi, captureState}) => {
   await page.setViewportSize({width: 667, height: 375});
   await stubApi('/resources', {json: []});
   await pressControl(page, 'My location');
-  await captureState('landscape small phone', 'We looked within');
+  await captureState('landscape small phone', 'No free food sites');
 });
 
 test('wide window', async ({page, stubApi, captureState}) => {

@@ -57,7 +57,12 @@ export function MapOverlay({onShowList, onControlsHeightChange}: Props) {
           <MyLocationButton isFloating />
         </View>
         {hasCard && (
-          <EmptyResultCard {...emptyResult} onShowList={onShowList} />
+          <EmptyResultCard
+            {...emptyResult}
+            // In landscape, the message would push the main action out of view.
+            message={isCardBeside ? undefined : emptyResult.message}
+            onShowList={onShowList}
+          />
         )}
       </View>
     </View>
