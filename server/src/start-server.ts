@@ -1,13 +1,10 @@
 import closeWithGrace from 'close-with-grace';
-import pino from 'pino';
 import {buildApp} from './app.js';
 import type {Config} from './config.js';
 import {openDatabase} from './database/open-database.js';
 import {OperatorError} from './operator-error.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-/** A slow reader of the log blocks no request; lines past maxLength are dropped. */
-const LOG_BUFFERING = {sync: false, maxLength: 2 ** 24};
 
 /** Listens until a signal arrives, then finishes the requests in flight. */
 export async function startServer({
@@ -16,11 +13,13 @@ export async function startServer({
   databasePath,
   ...appOptions
 }: Config): Promise<void> {
+  // A log on a full disk loses lines, but must not stop the server.
+  process.stdout.on('error', () => {});
   const database = openDatabase(databasePath);
   const app = await buildApp({
     ...appOptions,
     database,
-    logStream: pino.destination(LOG_BUFFERING),
+    logStream: process.stdout,
   });
   try {
     await app.listen({host, port});

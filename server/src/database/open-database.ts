@@ -12,6 +12,7 @@ const MIGRATION_CONFIG = {
   migrationsFolder: join(import.meta.dirname, '../../migrations'),
   migrationsTable: '__drizzle_migrations',
 };
+const OWNER_ONLY_MODE = 0o700;
 const PAGE_CACHE_KIB = 2 ** 16;
 const MEMORY_MAP_BYTES = 2 ** 31;
 /** The write-ahead log shrinks back to this size after a large import. */
@@ -63,7 +64,7 @@ function upgradeSchema(database: Database): void {
 export function openDatabase(path: string): Database {
   let connection: Sqlite.Database | undefined;
   try {
-    mkdirSync(dirname(path), {recursive: true});
+    mkdirSync(dirname(path), {recursive: true, mode: OWNER_ONLY_MODE});
     connection = new Sqlite(path);
     configureConnection(connection);
     const database = drizzle(connection);

@@ -4,8 +4,7 @@ import {negotiate} from '@fastify/accept-negotiator';
 import type {FastifyReply} from 'fastify';
 
 const MIN_COMPRESSED_BYTES = 1024;
-/** Holds a full search reply, so zlib needs one turn in the thread pool. */
-const GZIP_CHUNK_BYTES = 64 * 1024;
+const MIN_COMPRESSION_RATIO = 4;
 
 const compress = promisify(gzip);
 
@@ -25,6 +24,8 @@ export async function sendStoredJson(
   if (json.length < MIN_COMPRESSED_BYTES || !negotiate(encodings, ['gzip'])) {
     return reply.send(json);
   }
-  const body = await compress(json, {chunkSize: GZIP_CHUNK_BYTES});
+  // When the output fits one chunk, zlib needs one turn in the thread pool.
+  const chunkSize = Math.ceil(json.length / MIN_COMPRESSION_RATIO);
+  const body = await compress(json, {chunkSize});
   return reply.header('content-encoding', 'gzip').send(body);
 }
