@@ -4,7 +4,7 @@ const VERIFICATION_FIELDS: ResourceFieldName[] = ['lastVerified', 'isVerified'];
 
 /** Fields that would contradict each other if they had different authors. */
 const LINKED_FIELDS: ResourceFieldName[][] = [
-  ['lat', 'lng'],
+  ['address', 'lat', 'lng'],
   ['hours', 'hoursNote'],
   VERIFICATION_FIELDS,
 ];

@@ -115,6 +115,15 @@ describe('updateResource', () => {
     });
   });
 
+  it('keeps the pin when a moderator corrected the address', () => {
+    const {updateResource} = insertResource();
+    updateResource({address: EMPTY_ADDRESS}, MODERATOR);
+
+    const {resource} = updateResource({lat: 39.7, lng: -84.2}, IMPORT);
+
+    expect(resource).toMatchObject({lat: 39.758, lng: -84.191});
+  });
+
   it('keeps both coordinates when a moderator corrected one', () => {
     const {updateResource} = insertResource();
     updateResource({lat: 39.76}, MODERATOR);
