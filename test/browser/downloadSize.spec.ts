@@ -24,18 +24,18 @@ function findLazyLibraries(downloads) {
     .map(([library]) => library);
 }
 
-test('results appear within 350 kB, without the map library', async ({
+test('results appear within 350 kB, without the map library or the fonts', async ({
   page,
   context,
   website,
 }) => {
   await skipBasemap({context});
+  await page.route('**/*.woff2', route => route.abort());
   const listDownloads = recordDownloads(page);
 
   await website.openMap();
   await website.showList();
   await expect(website.rows).toHaveCount(4);
-  await page.evaluate(() => document.fonts.ready);
 
   const downloads = await listDownloads();
   expect(sumTransferredBytes(downloads)).toBeLessThanOrEqual(

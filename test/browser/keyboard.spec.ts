@@ -38,6 +38,27 @@ test('the arrow keys pan the focused map @phone', async ({
     .toBeGreaterThan(x);
 });
 
+test('a focused pin moves out from under the search field @phone', async ({
+  page,
+  context,
+  website,
+  resources: {pantry},
+}) => {
+  await context.setGeolocation({
+    latitude: pantry.lat - 0.042,
+    longitude: pantry.lng,
+  });
+  await website.openMap();
+  const isUnderSearchField = async () =>
+    (await website.getMarker(pantry).boundingBox()).y < 60;
+  await expect.poll(isUnderSearchField).toBe(true);
+  await website.tabTo(website.markers.first());
+
+  await page.keyboard.press('ArrowLeft');
+
+  await expect.poll(isUnderSearchField).toBe(false);
+});
+
 test('Escape closes the callout and returns the focus to its pin @phone', async ({
   page,
   website,

@@ -37,7 +37,7 @@
   h2,
   dt,
   strong,
-  footer {
+  footer::first-line {
     font-family: Figtree-Bold, sans-serif;
     font-weight: normal;
   }
@@ -93,7 +93,12 @@
 
   footer {
     padding-top: 12pt;
-    font-size: 13pt;
+    font-size: 9pt;
+    white-space: pre-line;
     break-before: avoid;
+  }
+
+  footer::first-line {
+    font-size: 13pt;
   }
 }

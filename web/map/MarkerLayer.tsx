@@ -1,4 +1,9 @@
-import {useState, type MouseEvent, type SyntheticEvent} from 'react';
+import {
+  useState,
+  type FocusEvent,
+  type MouseEvent,
+  type SyntheticEvent,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MapMarker, MapViewProps} from '../../app/services/device/mapView';
 import type {MapCamera} from './mapCamera';
@@ -18,6 +23,14 @@ function findMarkerId({target}: SyntheticEvent): string | undefined {
   return target instanceof Element
     ? target.closest('button')?.value
     : undefined;
+}
+
+/** True when something that floats over the map, such as the search field, covers the center of `element`. */
+function isUnderControls(element: Element): boolean {
+  const {x, y, width, height} = element.getBoundingClientRect();
+  return !document
+    .elementFromPoint(x + width / 2, y + height / 2)
+    ?.closest('.map-marker, .map-callout');
 }
 
 /** The pressable markers share one tab stop, and the arrow keys move among them (see `handleControlKey`). */
@@ -40,6 +53,19 @@ export function MarkerLayer({
   );
   const tabStopMarker =
     visibleMarkers.find(({id}) => id === focusedMarkerId) ?? visibleMarkers[0];
+
+  function handleFocus(event: FocusEvent) {
+    const markerId = findMarkerId(event);
+    const marker = markers.find(({id}) => id === markerId);
+    setFocusedMarkerId(markerId);
+    if (
+      marker &&
+      event.target.matches(':focus-visible') &&
+      isUnderControls(event.target)
+    ) {
+      camera.moveTo({lat: marker.lat, lng: marker.lng, zoom: viewport.zoom});
+    }
+  }
 
   function handleClick(event: MouseEvent) {
     const markerId = findMarkerId(event);
@@ -65,7 +91,7 @@ export function MarkerLayer({
           role="toolbar"
           aria-label={t('website.markersLabel')}
           onClick={handleClick}
-          onFocus={event => setFocusedMarkerId(findMarkerId(event))}>
+          onFocus={handleFocus}>
           {pressableMarkers.map(marker => (
             <MarkerButton
               key={marker.id}

@@ -1,4 +1,5 @@
 import {lazy, Suspense, useCallback, useEffect, useState} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
 import {createPortal} from 'react-dom';
 import {ErrorBoundary} from 'react-error-boundary';
 import type {BasemapProps} from './MapFrame';
@@ -6,29 +7,37 @@ import {ZoomButtons} from './ZoomButtons';
 
 const MapLibreCanvas = lazy(() => import('./basemap/MapLibreCanvas'));
 
-/** MapLibre would compete with the first search for bandwidth and CPU, so it waits this long for the results. */
-const MAX_LOAD_DELAY_MS = 1_000;
+const RESULTS_POLL_INTERVAL_MS = 1_000;
+
+/** MapLibre would compete with the first search for bandwidth and CPU, so it waits for results or for a pause in the requests. */
+function useIsCanvasRequested(hasResults: boolean): boolean {
+  const queryClient = useQueryClient();
+  const [isRequested, setIsRequested] = useState(false);
+  useEffect(() => {
+    if (isRequested) {
+      return;
+    }
+    const timer = setInterval(
+      () => setIsRequested(hasResults || queryClient.isFetching() === 0),
+      hasResults ? 0 : RESULTS_POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [hasResults, isRequested, queryClient]);
+  return isRequested;
+}
 
 export function WebBasemap({children, ...props}: BasemapProps) {
   const {camera, markers, isStatic, bottomInset = 0} = props;
   const hasResults = markers.some(
     ({kind}) => kind === 'resource' || kind === 'cluster',
   );
-  const [isCanvasRequested, setIsCanvasRequested] = useState(false);
+  const isCanvasRequested = useIsCanvasRequested(hasResults);
   // MapLibre moves this element into its own container, so that a drag may start on a marker.
   const [overlayElement] = useState(() => document.createElement('div'));
   const attachOverlay = useCallback(
     (parent: HTMLDivElement | null) => parent?.append(overlayElement),
     [overlayElement],
   );
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setIsCanvasRequested(true),
-      hasResults ? 0 : MAX_LOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [hasResults]);
 
   return (
     <>
