@@ -21,7 +21,7 @@ export const HSDS_COLUMNS = {
 };
 
 export type HsdsTable = keyof typeof HSDS_COLUMNS;
-export type HsdsRows = Partial<Record<HsdsTable, object[]>>;
+type HsdsRows = Partial<Record<HsdsTable, object[]>>;
 
 /** HSDS ids are UUIDs. Deriving them keeps them the same in every export. */
 const UUID_NAMESPACE = generateUuid('freefoodfinder.org', generateUuid.DNS);

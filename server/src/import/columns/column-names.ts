@@ -68,7 +68,7 @@ const COLUMN_NAMES = {
 
 export type Field = keyof typeof COLUMN_NAMES;
 
-export interface FieldMatch {
+interface FieldMatch {
   field: Field;
   /** Lower wins. */
   rank: number;

@@ -30,7 +30,7 @@ const MOBILE_TYPE_PATTERN = /\b(mobile|pop.?up|truck|fpm|skm)\b/i;
 const MOBILE_NAME_PATTERN =
   /\bmobile (food|pantry|market|meals?|distribution)/i;
 
-export interface Offering {
+interface Offering {
   /** Undefined when the row does not show it. */
   type?: ResourceType;
   services: string[];
