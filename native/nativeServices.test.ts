@@ -86,16 +86,16 @@ it('queues an announcement behind current speech', () => {
 });
 
 it('registers a back button handler until it is unsubscribed', () => {
-  const handler = () => true;
+  const handleBackPress = () => true;
   const remove = jest.fn();
   jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({remove});
 
-  const unsubscribe = nativeServices.subscribeToBackPress?.(handler);
+  const unsubscribe = nativeServices.subscribeToBackPress?.(handleBackPress);
   unsubscribe?.();
 
   expect(BackHandler.addEventListener).toHaveBeenCalledWith(
     'hardwareBackPress',
-    handler,
+    handleBackPress,
   );
   expect(remove).toHaveBeenCalled();
 });

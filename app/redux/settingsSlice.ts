@@ -8,7 +8,7 @@ import {generateUuid} from '../services/generateUuid';
 import type {RecordData} from '../services/storage/recordFormat';
 import type {PersistedCollection} from './persistedCollection';
 
-export type Settings = {
+type Settings = {
   language: Language;
   unit: DistanceUnit;
   installId: string;

@@ -1,5 +1,5 @@
 /** Raise it, and migrate in `parseRecord`, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export type RecordData = Record<string, unknown>;
 

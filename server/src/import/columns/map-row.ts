@@ -21,7 +21,7 @@ const MAX_CELL_LENGTH = 10_000;
 const STRAY_QUALIFIER_PATTERN =
   /\b(every other|alternating|bi-?weekly|by app(ointmen)?t|app(ointmen)?t\.? only|(1st|2nd|3rd|[45]th|first|second|third|fourth|last) (week|(sun|mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?)(day)?s?))\b|^(monthly|seasonal)$|\((monthly|seasonal)\)/i;
 
-function capitalize(text: string): string {
+function capitalizeLabel(text: string): string {
   return text.replace(/\b(id|zip)\b|^./g, match => match.toUpperCase());
 }
 
@@ -37,7 +37,9 @@ function interpretCell(
   const flag = parseFlag(text);
   if (flagRule && flag !== undefined) {
     const {negation} = flagRule;
-    const statement = negation ? `${negation} ${label}` : capitalize(label);
+    const statement = negation
+      ? `${negation} ${label}`
+      : capitalizeLabel(label);
     return flag === !negation ? [flagRule.field, statement] : undefined;
   }
   if (isProgram && (flag !== undefined || isAmount(text))) {
@@ -46,7 +48,7 @@ function interpretCell(
   if (!field || (isLabelled && flag === false)) {
     return undefined;
   }
-  return [field, isLabelled ? `${capitalize(label)}: ${text}` : text];
+  return [field, isLabelled ? `${capitalizeLabel(label)}: ${text}` : text];
 }
 
 function addCell(row: MappedRow, column: Column, text: string): void {

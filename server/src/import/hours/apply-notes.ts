@@ -6,7 +6,7 @@ import {resolveTimes} from './resolve-times.js';
 import type {Schedule, Slot} from './rules.js';
 import {findRestrictingSentences} from './schedule-notes.js';
 import {applyExclusion, haveSameWeekdays} from './slots.js';
-import {tokenize} from './tokenize.js';
+import {tokenizeText} from './tokenize.js';
 import {isKind, type DaySelection, type Token} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
 
@@ -67,7 +67,7 @@ export function applyNotes(schedule: Schedule, notes: string): Schedule {
   if (sentences.length === 0) {
     return schedule;
   }
-  const allWords = tokenize(sentences.join('\n'));
+  const allWords = tokenizeText(sentences.join('\n'));
   const words = allWords.filter(({kind}) => kind !== 'remark');
   assertReadable(
     !words.some(({kind}) => kind === 'label'),

@@ -2,7 +2,7 @@ import {LRUCache} from 'lru-cache';
 import {readSchedule} from './parse-hours.js';
 import type {Schedule} from './rules.js';
 import {haveSameWeekdays} from './slots.js';
-import {tokenize} from './tokenize.js';
+import {tokenizeText} from './tokenize.js';
 import {assertReadable} from './unreadable-hours.js';
 
 /** The rows of a file repeat the same days and times many times over. */
@@ -22,7 +22,7 @@ function assertSameDays(days: string, {slots}: Schedule): void {
 }
 
 function combineCells(days: string, times: string): Schedule {
-  const timeTokens = tokenize(times);
+  const timeTokens = tokenizeText(times);
   if (timeTokens.some(({kind}) => kind === 'days')) {
     const schedule = readSchedule(times);
     assertSameDays(days, schedule);

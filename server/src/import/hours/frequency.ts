@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {Schedule} from './rules.js';
-import {tokenize} from './tokenize.js';
+import {tokenizeText} from './tokenize.js';
 import {isKind} from './tokens.js';
 import {assertReadable} from './unreadable-hours.js';
 
@@ -25,7 +25,7 @@ export function applyFrequency(
   schedule: Schedule,
   frequency: string,
 ): Schedule {
-  const tokens = tokenize(frequency);
+  const tokens = tokenizeText(frequency);
   assertReadable(
     tokens.every(token =>
       isKind(token, 'weeks', 'monthly', 'comma', 'break', 'bracket'),

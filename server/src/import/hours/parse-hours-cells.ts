@@ -111,14 +111,14 @@ function listDescriptions(cells: HoursCells): Description[] {
 }
 
 function haveSameHours(first: Schedule, second?: Schedule): boolean {
-  const summarize = ({slots, closures, season}: Schedule) => ({
+  const summarizeSchedule = ({slots, closures, season}: Schedule) => ({
     hours: buildIntervals(slots.map(slot => ({...slot, service: undefined}))),
     closures,
     season,
   });
   return (
     second !== undefined &&
-    isDeepStrictEqual(summarize(first), summarize(second))
+    isDeepStrictEqual(summarizeSchedule(first), summarizeSchedule(second))
   );
 }
 

@@ -9,7 +9,7 @@ import {cleanCell} from '../columns/cell-text.js';
 import {resolveClosures, resolveDateRange} from './calendar.js';
 import {isOsmSyntax, readOsmSchedule} from './osm-schedule.js';
 import type {Schedule, Slot} from './rules.js';
-import {tokenize} from './tokenize.js';
+import {tokenizeText} from './tokenize.js';
 import {readTypedSchedule} from './typed-schedule.js';
 import {assertReadable, tryReading} from './unreadable-hours.js';
 
@@ -20,7 +20,7 @@ export type ParsedHours = Pick<
 >;
 
 export function readSchedule(text: string): Schedule {
-  const allTokens = tokenize(text);
+  const allTokens = tokenizeText(text);
   const tokens = allTokens.filter(({kind}) => kind !== 'remark');
   const schedule = isOsmSyntax(text)
     ? readOsmSchedule(tokens)

@@ -79,7 +79,7 @@ function matchRule(
 }
 
 /** Throws `UnreadableHoursError` on the first word that no rule knows. */
-export function tokenize(rawText: string): Token[] {
+export function tokenizeText(rawText: string): Token[] {
   assertReadable(
     rawText.length <= FIELD_LIMITS.hoursNote,
     `The text has ${rawText.length} characters`,

@@ -16,11 +16,11 @@ function isResource({address, type, hours = []}: Record<string, unknown>) {
 }
 
 /** Joins nested keys with dots, and numbers the objects of an array from 1. */
-function flatten(value: unknown, path: string[]): Cell[] {
+function flattenValue(value: unknown, path: string[]): Cell[] {
   if (Array.isArray(value)) {
     return value.some(isObject)
       ? value.flatMap((item, index) =>
-          flatten(item, path.with(-1, `${path.at(-1)} ${index + 1}`)),
+          flattenValue(item, path.with(-1, `${path.at(-1)} ${index + 1}`)),
         )
       : [[path.join('.'), value.join(', ')]];
   }
@@ -33,7 +33,7 @@ function flatten(value: unknown, path: string[]): Cell[] {
   return path.length > MAX_DEPTH
     ? []
     : Object.entries(value).flatMap(([key, child]) =>
-        flatten(child, [...path, key]),
+        flattenValue(child, [...path, key]),
       );
 }
 
@@ -91,7 +91,7 @@ export function convertJsonItem(
   if (attributes && hasOsmTags(attributes)) {
     return convertOsmElement({id: item.id, ...attributes}, point, rowNumber);
   }
-  const cells = flatten(attributes ?? members, []);
+  const cells = flattenValue(attributes ?? members, []);
   if ('geometry' in item) {
     cells.push(['geometry', point]);
   }
