@@ -34,6 +34,11 @@ const stateFipsByName = new Map(
   readOutlines('states').map(({name, fips}) => [name, fips]),
 );
 
+function findCensusPosition(zip: string): Coordinates | undefined {
+  const centroid = censusZipCodes[zip];
+  return centroid && {lat: centroid.latitude, lng: centroid.longitude};
+}
+
 function readCurrentPostalAreas(): PostalArea[] {
   return findByRadius(0, 0, EARTH_CIRCUMFERENCE_MILES)
     .filter(({stateCode}) => STATE_CODES.includes(stateCode))
@@ -75,13 +80,15 @@ export function readPostalAreas(): PostalArea[] {
       const lng = ['GU', 'MP'].includes(state)
         ? longitude
         : -Math.abs(longitude);
+      // Its positions in the territories are coarse, and some are of a namesake town.
+      const position = (TERRITORIES.includes(state) &&
+        findCensusPosition(zip)) || {lat, lng};
       areas.set(zip, {
         zip,
         name: cleanPostalName(city),
         state,
-        lat,
-        lng,
-        county: findCounty(state, {lat, lng}),
+        ...position,
+        county: findCounty(state, position),
       });
     }
   }
@@ -103,13 +110,12 @@ export function readPostalAreas(): PostalArea[] {
  * puts some ZIP codes at the center of their county.
  */
 export function choosePosition(area: PostalArea, town?: Town): Coordinates {
-  const centroid = censusZipCodes[area.zip];
-  if (!centroid) {
+  const censusPosition = findCensusPosition(area.zip);
+  if (
+    !censusPosition ||
+    getDistanceKm(area, censusPosition) <= ZIP_DISAGREEMENT_KM
+  ) {
     return area;
-  }
-  const censusPosition = {lat: centroid.latitude, lng: centroid.longitude};
-  if (getDistanceKm(area, censusPosition) <= ZIP_DISAGREEMENT_KM) {
-    return TERRITORIES.includes(area.state) ? censusPosition : area;
   }
   return town ? findNearest([area, censusPosition], town) : censusPosition;
 }

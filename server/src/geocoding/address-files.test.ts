@@ -4,6 +4,7 @@ import {findAddressFiles} from './address-files.js';
 it.each([
   ['45402', '39113', 'Montgomery, OH'],
   ['06103', '09110', 'Capitol Region, CT'],
+  ['00765', '72147', 'Vieques, PR'],
   ['00901', '72127', 'San Juan, PR'],
 ])('names the county file of ZIP code %s', (zip, countyFips, county) => {
   expect(findAddressFiles({city: '', state: '', zip})).toEqual([

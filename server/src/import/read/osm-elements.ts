@@ -41,7 +41,10 @@ function findSkipReason(tags: Tags): SkipReason | undefined {
 
 function describeEligibility(tags: Tags): string {
   const groups = [
-    tags['social_facility:for']?.replaceAll('_', ' ').replace(/; */g, ', '),
+    tags['social_facility:for']
+      ?.replace(/^(community|everyone|all)$/, '')
+      .replaceAll('_', ' ')
+      .replace(/; */g, ', '),
     tags.access?.replace(PUBLIC_ACCESS_PATTERN, ''),
     tags.min_age && `ages ${tags.min_age} and older`,
     tags.max_age && `ages ${tags.max_age} and under`,
