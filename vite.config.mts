@@ -2,7 +2,7 @@ import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {compression} from 'vite-plugin-compression2';
 import {backOfficeFallback} from './web/vite/backOfficeFallback.mts';
-import {iconFont} from './web/vite/iconFont.mts';
+import {iconFont, iconGlyphMap} from './web/vite/iconFont.mts';
 import {progressiveWebApp} from './web/vite/progressiveWebApp.mts';
 import {reactNativeWeb} from './web/vite/reactNativeWeb.mts';
 
@@ -21,6 +21,7 @@ export function createSourcePlugins(sourceDirectories: string[]) {
     reactNativeWeb(),
     react(),
     iconFont(sourceDirectories),
+    iconGlyphMap(sourceDirectories),
     backOfficeFallback(),
   ];
 }

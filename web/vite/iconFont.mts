@@ -20,14 +20,13 @@ function readSources(directory: string): string[] {
     .map(path => readFileSync(join(directory, path), 'utf8'));
 }
 
-/** The glyphs whose name is a string literal in `sourceDirectories`. */
-function findUsedGlyphs(sourceDirectories: string[]): string {
+/** The code point of each glyph whose name is a string literal in `sourceDirectories`. */
+function findUsedGlyphs(sourceDirectories: string[]): Record<string, number> {
   const source = sourceDirectories.flatMap(readSources).join('\n');
   const literals = new Set(source.match(/(?<=['"])[a-z0-9-]+(?=['"])/g));
-  return Object.entries(codePointsByName)
-    .filter(([name]) => literals.has(name))
-    .map(([, codePoint]) => String.fromCodePoint(codePoint))
-    .join('');
+  return Object.fromEntries(
+    Object.entries(codePointsByName).filter(([name]) => literals.has(name)),
+  );
 }
 
 /** Provides the URL of the icon font as `virtual:icon-font`. A build gets only the glyphs that the source names. */
@@ -46,7 +45,9 @@ export function iconFont(sourceDirectories: string[]): Plugin {
         }
         const source = await subsetFont(
           readFileSync(require.resolve(FONT_PATH)),
-          findUsedGlyphs(sourceDirectories),
+          String.fromCodePoint(
+            ...Object.values(findUsedGlyphs(sourceDirectories)),
+          ),
           {targetFormat: 'woff2'},
         );
         const referenceId = this.emitFile({
@@ -56,6 +57,19 @@ export function iconFont(sourceDirectories: string[]): Plugin {
         });
         return `export default import.meta.ROLLUP_FILE_URL_${referenceId};`;
       },
+    },
+  };
+}
+
+/** Limits the icon library's table of glyph names to those in the font subset. */
+export function iconGlyphMap(sourceDirectories: string[]): Plugin {
+  return {
+    name: 'icon-glyph-map',
+    apply: 'build',
+    enforce: 'pre',
+    load: {
+      filter: {id: /glyphmaps\/Ionicons\.json$/},
+      handler: () => JSON.stringify(findUsedGlyphs(sourceDirectories)),
     },
   };
 }
