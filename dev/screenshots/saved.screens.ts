@@ -35,7 +35,7 @@ for (const [variant, switches] of Object.entries(VARIANTS)) {
     await openPhone({...savedList, ...switches});
     await expect(page.getByText(pantry.name)).toBeVisible();
     await captureScreen();
-    await page.getByRole('button', {name: /^(Handout|Hoja)/}).click();
+    await page.getByRole('button', {name: /^(Handout|Volante)/}).click();
     await page.getByRole('checkbox', {name: pantry.name}).click();
     await captureScreen(`handout ${variant}`);
   });

@@ -1,21 +1,21 @@
 import type {Translations} from '../en';
 
 export const handout: Translations['handout'] = {
-  title: 'Crear una hoja',
-  open: 'Hoja',
-  openLabel: 'Hoja: compartir o imprimir una lista de sitios',
+  title: 'Crear un volante',
+  open: 'Volante',
+  openLabel: 'Volante: compartir o imprimir una lista de sitios',
   intro:
-    'Elige hasta {{limit}} sitios. La hoja nunca muestra la dirección que buscaste.',
-  language: 'Idioma de la hoja',
+    'Elige hasta {{limit}} sitios. El volante nunca muestra la dirección que buscaste.',
+  language: 'Idioma del volante',
   selection: 'Elegidos: {{selectedCount}}',
   selectFirst: 'Elegir los primeros {{limit}}',
   selectAll: 'Elegir todos',
   clear: 'Borrar',
-  limitReached: 'En una hoja caben hasta {{limit}} sitios.',
+  limitReached: 'En un volante caben hasta {{limit}} sitios.',
   selectionRequired: 'Primero elige al menos un sitio.',
   share: 'Compartir',
   print: 'Imprimir',
-  printFailed: 'No pudimos imprimir. Intenta compartirla.',
+  printFailed: 'No pudimos imprimir. Intenta compartirlo.',
   empty: {
     title: 'No hay sitios para elegir',
     message: 'Primero busca en una zona o guarda algunos sitios.',
