@@ -12,7 +12,11 @@ const SERVER_DIRECTORY = join(__dirname, '../server');
 
 /** Node's arguments for an entry point: `source` runs the TypeScript files, and `build` the output of `npm run build`. */
 const entryArguments = {
-  source: (name: string) => ['--import', 'tsx', `src/${name}.ts`],
+  source: (name: string) => [
+    '--import',
+    './dev/register-tsx.js',
+    `src/${name}.ts`,
+  ],
   build: (name: string) => [`dist/${name}.js`],
 };
 
@@ -44,6 +48,7 @@ export async function startServer(variant: keyof typeof entryArguments) {
     ...process.env,
     HOST: '127.0.0.1',
     PORT: '0',
+    SEARCH_THREAD_COUNT: '1',
     DATABASE_PATH: join(directory, 'directory.sqlite'),
   };
   const serverProcess = spawn(

@@ -17,7 +17,8 @@ try {
     seedResources(database, new Date());
     await seedModeration(database);
   });
-  await startServer(config);
+  // Worker threads would slow each restart, and need a TypeScript loader of their own.
+  await startServer({...config, searchThreadCount: 0});
 } catch (error) {
   reportFatalError(error);
 }

@@ -7,7 +7,7 @@ export const SERVER_DIRECTORY = join(import.meta.dirname, '..');
 export interface ServerProcess {
   url: string;
   /** Sends `signal`, and resolves to the exit code. */
-  stop(signal?: NodeJS.Signals): Promise<number | null>;
+  stopServer(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs Node with `nodeArguments` on a free port, and waits until it listens. */
@@ -24,7 +24,7 @@ export function spawnServer(
   process.once('exit', killChild);
   child.once('exit', () => process.off('exit', killChild));
 
-  async function stop(signal?: NodeJS.Signals) {
+  async function stopServer(signal?: NodeJS.Signals) {
     child.kill(signal);
     await closed;
     return child.exitCode;
@@ -37,7 +37,7 @@ export function spawnServer(
       const url = /listening at ([^"]+)"/.exec(output)?.[1];
       if (url) {
         child.stdout.off('data', readOutput).resume();
-        resolve({url, stop});
+        resolve({url, stopServer});
       }
     }
     child.stdout.on('data', readOutput);

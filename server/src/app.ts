@@ -36,6 +36,8 @@ export interface AppOptions {
   /** Absolute path of the built website and back office. */
   webRoot?: string;
   basemapPath?: string;
+  /** With 0, searches run on the calling thread. */
+  searchThreadCount?: number;
   tls?: {cert: Buffer; key: Buffer};
   /** Addresses, CIDR ranges or range names whose X-Forwarded-* headers count. */
   trustProxy?: string | boolean;
@@ -48,6 +50,7 @@ export async function buildApp({
   logStream,
   webRoot,
   basemapPath,
+  searchThreadCount = 0,
   tls,
   trustProxy,
 }: AppOptions): Promise<FastifyInstance> {
@@ -79,7 +82,7 @@ export async function buildApp({
 
   const routeOptions = {database, getCurrentTime};
   await app.register(healthRoutes, routeOptions);
-  await app.register(resourceRoutes, routeOptions);
+  await app.register(resourceRoutes, {...routeOptions, searchThreadCount});
   await app.register(geocodingRoutes, routeOptions);
   await app.register(suggestionRoutes, routeOptions);
   await app.register(moderationRoutes, routeOptions);

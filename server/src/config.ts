@@ -1,4 +1,5 @@
 import {existsSync, readFileSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join, resolve} from 'node:path';
 import {createSecureContext} from 'node:tls';
 import {z} from 'zod';
@@ -9,6 +10,8 @@ const DEFAULT_DATABASE_PATH = join(
   '../data/directory.sqlite',
 );
 const DEFAULT_WEB_ROOT = join(import.meta.dirname, '../../dist');
+/** Bounds the memory that the default takes on a machine with many cores. */
+const MAX_DEFAULT_SEARCH_THREAD_COUNT = 8;
 const PRIVATE_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function isWebRoot(path: string): boolean {
@@ -53,6 +56,12 @@ const environmentSchema = z.object({
     .string()
     .refine(isWebRoot, 'Expected a directory that holds index.html')
     .optional(),
+  SEARCH_THREAD_COUNT: z.coerce
+    .number('Expected an integer from 0 to 64')
+    .int()
+    .min(0)
+    .max(64)
+    .default(Math.min(availableParallelism(), MAX_DEFAULT_SEARCH_THREAD_COUNT)),
   BASEMAP_PATH: z.string().optional(),
   TLS_CERT_PATH: z.string().optional(),
   TLS_KEY_PATH: z.string().optional(),
@@ -109,6 +118,7 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     port: variables.PORT,
     databasePath: readDatabasePath(environment),
     webRoot: isWebRoot(webRoot) ? webRoot : undefined,
+    searchThreadCount: variables.SEARCH_THREAD_COUNT,
     basemapPath: variables.BASEMAP_PATH,
     tls: readTlsFiles(variables.TLS_CERT_PATH, variables.TLS_KEY_PATH),
     trustProxy: variables.TRUST_PROXY,

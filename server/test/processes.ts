@@ -5,12 +5,16 @@ import {SERVER_DIRECTORY, spawnServer} from '../dev/spawn-server.js';
 
 /** The production entry point, killed when the current test finishes. */
 export async function startServerProcess(environment: NodeJS.ProcessEnv) {
-  const server = await spawnServer(['--import', 'tsx', 'src/server.ts'], {
-    DATABASE_PATH: ':memory:',
-    ...environment,
-  });
+  const server = await spawnServer(
+    ['--import', './dev/register-tsx.js', 'src/server.ts'],
+    {
+      DATABASE_PATH: ':memory:',
+      SEARCH_THREAD_COUNT: '0',
+      ...environment,
+    },
+  );
   onTestFinished(async () => {
-    await server.stop('SIGKILL');
+    await server.stopServer('SIGKILL');
   });
   return server;
 }

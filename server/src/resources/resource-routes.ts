@@ -3,19 +3,23 @@ import {z} from 'zod';
 import {ApiError} from '../http/api-error.js';
 import {errorResponseSchema} from '../http/error-schemas.js';
 import type {RouteOptions} from '../http/route-options.js';
-import {sendStoredJson} from '../http/send-stored-json.js';
+import {
+  acceptsGzip,
+  encodeJson,
+  sendStoredJson,
+} from '../http/send-stored-json.js';
 import {idSchema} from './field-schemas.js';
 import {createResourceRepository} from './resource-repository.js';
 import {resourceSchema} from './resource-schemas.js';
-import {createResourceSearch} from './resource-search.js';
+import {createSearchPool} from './search-pool.js';
 import {searchQuerySchema} from './search-schemas.js';
 
-export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
-  app,
-  {database, getCurrentTime},
-) => {
+export const resourceRoutes: FastifyPluginAsyncZod<
+  RouteOptions & {searchThreadCount: number}
+> = async (app, {database, getCurrentTime, searchThreadCount}) => {
   const repository = createResourceRepository(database);
-  const searchResources = createResourceSearch(database);
+  const searchPool = createSearchPool(database, searchThreadCount);
+  app.addHook('onClose', searchPool.stopThreads);
 
   app.get(
     '/resources',
@@ -27,14 +31,19 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: z.array(resourceSchema), default: errorResponseSchema},
       },
     },
-    ({query: {bbox, lat, lng, filters, referenceTime}}, reply) => {
-      const json = searchResources({
+    async (request, reply) => {
+      const {bbox, lat, lng, filters, referenceTime} = request.query;
+      const query = {
         bounds: bbox,
         center: {lat, lng},
         filters,
         referenceTime: referenceTime
           ? new Date(referenceTime)
           : getCurrentTime(),
+      };
+      const json = await searchPool.runSearch({
+        query,
+        allowsGzip: acceptsGzip(request),
       });
       return sendStoredJson(reply, json);
     },
@@ -50,15 +59,14 @@ export const resourceRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
         response: {200: resourceSchema, default: errorResponseSchema},
       },
     },
-    ({params: {id}}, reply) => {
+    async (request, reply) => {
+      const {id} = request.params;
       const stored = repository.findResource(id);
       if (!stored) {
         throw new ApiError(404, 'not_found', `No resource has id ${id}`);
       }
-      return sendStoredJson(
-        reply,
-        Buffer.from(JSON.stringify(stored.resource)),
-      );
+      const json = Buffer.from(JSON.stringify(stored.resource));
+      return sendStoredJson(reply, encodeJson(json, acceptsGzip(request)));
     },
   );
 };

@@ -19,7 +19,7 @@ const MIN_SCAN_COUNT_FACTOR = 3;
 const MIN_RADIUS_KM = 0.25;
 const RADIUS_FACTOR = 1.25;
 
-interface SearchQuery {
+export interface SearchQuery {
   bounds: Bounds;
   center: Coordinates;
   filters: SearchFilters;

@@ -56,7 +56,7 @@ it(
           return unacknowledgedBodies.push(body);
         }
         if (acknowledgedIds.push(serverId) === killAtCount) {
-          return server.stop('SIGKILL');
+          return server.stopServer('SIGKILL');
         }
       }
     }

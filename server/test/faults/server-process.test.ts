@@ -18,7 +18,7 @@ it.skipIf(process.platform === 'win32')(
     });
     await once(pendingRequest, 'continue');
 
-    const exitCode = server.stop('SIGTERM');
+    const exitCode = server.stopServer('SIGTERM');
     await vi.waitFor(
       () => expect(fetch(`${server.url}/health`)).rejects.toThrow(),
       {timeout: 20_000},
