@@ -22,6 +22,7 @@ export const MarkerButton = memo(function MarkerButtonContent({
       ref={useMapPosition<HTMLButtonElement>(camera, marker)}
       type="button"
       className="map-marker"
+      data-kind={marker.kind}
       value={marker.id}
       aria-label={marker.accessibilityLabel}
       aria-current={isHighlighted}

@@ -58,14 +58,18 @@
     transform: translate(-50%, -100%);
   }
 
+  &[data-kind='cluster'] {
+    z-index: 1;
+  }
+
   &[aria-current='true'],
   &:focus-visible {
-    z-index: 1;
+    z-index: 2;
   }
 }
 
 .map-callout {
-  z-index: 2;
+  z-index: 3;
 
   button {
     position: absolute;

@@ -70,6 +70,16 @@ export function readPostalAreas(): PostalArea[] {
       ? findNearest(neighbors, position).county
       : findNearestOutline(countyOutlines, position);
   };
+  const currentNames = new Set(
+    currentAreas.map(({state, name}) => state + name),
+  );
+  // Most retired ZIP codes are named after a company, so they take their neighbor's name.
+  const chooseName = (name: string, state: string, position: Coordinates) => {
+    const neighbors = areasByState.get(state);
+    return neighbors && !currentNames.has(state + name)
+      ? findNearest(neighbors, position).name
+      : name;
+  };
 
   const areas = new Map<string, PostalArea>();
   for (const {zip, city, state, latitude: lat, longitude} of Object.values(
@@ -85,7 +95,7 @@ export function readPostalAreas(): PostalArea[] {
         findCensusPosition(zip)) || {lat, lng};
       areas.set(zip, {
         zip,
-        name: cleanPostalName(city),
+        name: chooseName(cleanPostalName(city), state, position),
         state,
         ...position,
         county: findCounty(state, position),
