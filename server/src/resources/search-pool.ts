@@ -1,5 +1,5 @@
 import {extname, join} from 'node:path';
-import {Piscina} from 'piscina';
+import {Tinypool} from 'tinypool';
 import type {Database} from '../database/open-database.js';
 import type {EncodedJson} from '../http/send-stored-json.js';
 import {createSearchHandler, type SearchTask} from './search-task.js';
@@ -30,13 +30,12 @@ export function createSearchPool(
       stopThreads: async () => {},
     };
   }
-  const pool = new Piscina<SearchTask, EncodedJson>({
+  const pool = new Tinypool({
     filename: WORKER_PATH,
-    workerData: {databasePath: database.$client.name},
+    env: {DATABASE_PATH: database.$client.name},
     minThreads: threadCount,
     maxThreads: threadCount,
     concurrentTasksPerWorker: TASKS_PER_THREAD,
-    recordTiming: false,
   });
-  return {runSearch: task => pool.run(task), stopThreads: () => pool.close()};
+  return {runSearch: task => pool.run(task), stopThreads: () => pool.destroy()};
 }

@@ -1,6 +1,6 @@
 // Entry point of a search thread, which has a database connection of its own.
-import {workerData} from 'piscina';
+import {readDatabasePath} from '../config.js';
 import {openDatabase} from '../database/open-database.js';
 import {createSearchHandler} from './search-task.js';
 
-export default createSearchHandler(openDatabase(workerData.databasePath));
+export default createSearchHandler(openDatabase(readDatabasePath(process.env)));
