@@ -3,7 +3,11 @@ import type {View} from 'react-native';
 import {useQuery} from '@tanstack/react-query';
 import {useDebounce} from 'use-debounce';
 import type {Coordinates} from '../../app/common/coordinates';
-import type {Address, Resource} from '../../app/common/resource';
+import {
+  EMPTY_ADDRESS,
+  type Address,
+  type Resource,
+} from '../../app/common/resource';
 import {formatAddress} from '../../app/common/resourceFormat';
 import type {GeocodeResult} from '../../app/services/api/apiTypes';
 import {publicApi, TYPING_DEBOUNCE_MS} from '../api/adminApi';
@@ -18,8 +22,6 @@ type Options = {
 };
 
 export type PinDraft = ReturnType<typeof usePinDraft>;
-
-const EMPTY_ADDRESS: Address = {line1: '', city: '', state: '', zip: ''};
 
 /** Where the geocoder puts a changed `address`, unless the current pin is the better guess. */
 function useAddressMatch(

@@ -7,6 +7,8 @@ export type HoursInterval = Resource['hours'][number];
 export type Category = Resource['categories'][number];
 export type DateRange = NonNullable<Resource['season']>;
 
+export const EMPTY_ADDRESS: Address = {line1: '', city: '', state: '', zip: ''};
+
 /** The service codes that the app translates. Any other service is shown as it is. */
 export const SERVICE_CODES = [
   'groceries',

@@ -1,9 +1,9 @@
 import {HttpStatusCode} from 'axios';
 import type {EditSuggestion} from '../common/suggestion';
 import {getErrorResponse} from '../services/api/apiErrors';
+import {getTimestamp} from '../services/getTimestamp';
 import {selectInstallId} from './settingsSlice';
 import type {AppThunk} from './store';
-import {getTimestamp} from './suggestionsSending';
 import {
   statusesReceived,
   suggestionRemoved,

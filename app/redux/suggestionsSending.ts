@@ -10,7 +10,7 @@ import {
 } from '../common/suggestion';
 import {REQUEST_TIMEOUT_MS} from '../config/limits';
 import {getErrorResponse} from '../services/api/apiErrors';
-import type {Clock} from '../services/device/deviceServices';
+import {getTimestamp} from '../services/getTimestamp';
 import {generateUuid} from '../services/generateUuid';
 import {persistState} from './persistence';
 import type {RootState} from './rootReducer';
@@ -30,10 +30,6 @@ type SendThunk = AppThunk<Promise<EditSuggestion | undefined>>;
 
 /** No request lasts this long, so the browser tab that started it has closed. */
 const ABANDONED_SEND_AGE_MS = 2 * REQUEST_TIMEOUT_MS;
-
-export function getTimestamp(clock: Clock): string {
-  return new Date(clock.getTime()).toISOString();
-}
 
 /** Saves `input` as a draft and sends it. When the storage write fails, the store returns to its earlier state. */
 export function submitSuggestion(

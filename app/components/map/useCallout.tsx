@@ -2,7 +2,7 @@ import type {ViewProps} from 'react-native';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {formatDistance, getDistanceKm} from '../../common/distance';
-import {isListingStale} from '../../common/listingAge';
+import {formatStaleHint} from '../../common/listingAge';
 import type {Resource} from '../../common/resource';
 import {
   describeStatus,
@@ -40,14 +40,12 @@ export function useCallout(
     return undefined;
   }
 
-  const {name, audience, phone} = resource;
+  const {name, audience} = resource;
   const status = describeStatus(t, resource, timeMs, filters);
   const statusText = formatStatus(t, status);
   const distanceText =
     center && formatDistance(getDistanceKm(center, resource), unit);
-  const staleHint = isListingStale(resource, timeMs)
-    ? t(phone ? 'resource.callFirst' : 'resource.oldListing')
-    : undefined;
+  const staleHint = formatStaleHint(t, resource, timeMs);
   return {
     markerId,
     accessibilityLabel: joinParts(

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {isListingStale} from '../../common/listingAge';
+import {formatStaleHint} from '../../common/listingAge';
 import type {Resource} from '../../common/resource';
 import {
   describeStatus,
@@ -22,6 +22,10 @@ export function OpeningStatusLine({resource, scope, showsStaleHint}: Props) {
   const {t} = useTranslation();
   const timeMs = useCurrentTime();
   const {tone, label, detail} = describeStatus(t, resource, timeMs, scope);
+  const staleHint =
+    showsStaleHint &&
+    resource.status === 'active' &&
+    formatStaleHint(t, resource, timeMs);
   return (
     <View style={styles.line}>
       {label ? <Badge tone={tone} label={label} /> : null}
@@ -34,13 +38,11 @@ export function OpeningStatusLine({resource, scope, showsStaleHint}: Props) {
           {detail}
         </AppText>
       ) : null}
-      {showsStaleHint &&
-        resource.status === 'active' &&
-        isListingStale(resource, timeMs) && (
-          <AppText variant="caption" weight="semiBold" color="warning">
-            {t(resource.phone ? 'resource.callFirst' : 'resource.oldListing')}
-          </AppText>
-        )}
+      {staleHint ? (
+        <AppText variant="caption" weight="semiBold" color="warning">
+          {staleHint}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
   selectSavedResource,
 } from '../../redux/savedSlice';
 import {useDeviceServices} from '../../services/device/useDeviceServices';
+import {getTimestamp} from '../../services/getTimestamp';
 import {spacing} from '../../styles/tokens';
 import {useExternalActions} from '../../ui/useExternalActions';
 import {ActionTile} from './ActionTile';
@@ -30,7 +31,7 @@ export function ResourceActions({resource}: Props) {
       resourceSaved({
         resourceId: id,
         snapshot: resource,
-        savedAt: new Date(clock.getTime()).toISOString(),
+        savedAt: getTimestamp(clock),
       }),
     );
     announceMessage(t('resource.savedNotice'));

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {EMPTY_ADDRESS} from '../../../common/resource';
 import {formatAddress} from '../../../common/resourceFormat';
 import type {EditSuggestion} from '../../../common/suggestion';
 import {AppText} from '../../../ui/AppText';
@@ -6,8 +7,6 @@ import {listChangedFields} from '../../resourceForm/resourceFields';
 import {FieldChange} from './FieldChange';
 
 type Props = {suggestion: EditSuggestion};
-
-const EMPTY_ADDRESS = {line1: '', city: '', state: '', zip: ''};
 
 /** One line for each flag and each changed field, then the note. */
 export function SuggestionSummary({
